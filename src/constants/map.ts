@@ -1,0 +1,2 @@
+export const MIN_ZOOM = 1;
+export const MAX_ZOOM = 21;

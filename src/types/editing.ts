@@ -1,0 +1,6 @@
+import type { AreaShape } from './geometry';
+
+export type EditFailureReason =
+  'areasDoNotTouch' | 'trimLeavesNothing' | 'areasDoNotOverlap' | 'lineDoesNotCross' | 'invalidResult';
+
+export type EditResult = { ok: true; shapes: AreaShape[] } | { ok: false; reason: EditFailureReason };

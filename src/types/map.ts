@@ -1,0 +1,16 @@
+import type { FeatureCollection } from 'geojson';
+
+/**
+ * `saved` is the library, `active` is the shape being drawn, walked or previewed, and `location` is the
+ * user's position. Text has its own sources because it needs glyphs, which a map can lack offline.
+ */
+export const MAP_SOURCE_IDS = ['saved', 'savedLabels', 'active', 'activeLabels', 'location'] as const;
+
+export type MapSourceId = (typeof MAP_SOURCE_IDS)[number];
+export type MapSources = Record<MapSourceId, FeatureCollection>;
+
+/** `unavailable` means that the map shows the blank grid. */
+export type ImageryStatus = 'loading' | 'loaded' | 'unavailable';
+
+export type Size = { width: number; height: number };
+export type Insets = { top: number; right: number; bottom: number; left: number };
