@@ -1,0 +1,50 @@
+import { computeCrossProduct, interpolatePosition } from '@/src/domain/geometry/planar';
+
+import { appendToMultimap } from './appendToMultimap';
+import {
+  COINCIDENCE_TOLERANCE_M,
+  computeVertexDistanceM,
+  hasEndpoint,
+  type Edge,
+  type Segment,
+  type Vertex,
+} from './edges';
+import { findNearbyPairs } from './findNearbyPairs';
+import type { Insertions } from './subdivideEdges';
+
+function computeSide({ position }: Vertex, { start, end }: Segment): number {
+  return computeCrossProduct(start.position, end.position, position);
+}
+
+/** True when the ends of `segment` are strictly on opposite sides of the infinite `line`. */
+export function isStraddlingLine(segment: Segment, line: Segment): boolean {
+  return computeSide(segment.start, line) * computeSide(segment.end, line) < 0;
+}
+
+export function areSegmentsCrossing(first: Segment, second: Segment): boolean {
+  return isStraddlingLine(first, second) && isStraddlingLine(second, first);
+}
+
+function createIntersection({ start, end }: Segment, line: Segment): Vertex {
+  const startSide = computeSide(start, line);
+  const fraction = startSide / (startSide - computeSide(end, line));
+  return { position: interpolatePosition(start.position, end.position, fraction), point: null };
+}
+
+/** Finds where an edge of one list crosses an edge of the other. Both edges receive the same vertex. */
+export function findIntersections(firstEdges: Edge[], secondEdges: Edge[]): Insertions {
+  const insertions: Insertions = new Map();
+  for (const pair of findNearbyPairs(firstEdges, secondEdges, 0)) {
+    if (!areSegmentsCrossing(pair[0], pair[1])) continue;
+    const intersection = createIntersection(pair[0], pair[1]);
+    const vertex =
+      pair
+        .flatMap((edge) => [edge.start, edge.end, ...(insertions.get(edge) ?? [])])
+        .find((candidate) => computeVertexDistanceM(candidate, intersection) <= COINCIDENCE_TOLERANCE_M) ??
+      intersection;
+    for (const edge of pair) {
+      if (!hasEndpoint(edge, vertex)) appendToMultimap(insertions, edge, vertex);
+    }
+  }
+  return insertions;
+}
