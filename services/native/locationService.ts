@@ -53,21 +53,10 @@ async function promptForNotificationPermission(): Promise<boolean> {
   return (await PermissionsAndroid.request(permission)) === 'granted';
 }
 
+/** The caller serializes `startTracking` and `stopTracking`. */
 export function createLocationService(): LocationProvider {
-  let queueTail = Promise.resolve();
+  let isTracking = false;
   let isFirstStart = true;
-
-  /** Serializes starts and stops, so the last call determines whether the task runs. */
-  function enqueueOperation(operation: () => Promise<void>): Promise<void> {
-    queueTail = queueTail.then(operation, operation);
-    return queueTail;
-  }
-
-  function enqueueIfTracking(operation: () => Promise<void>): Promise<void> {
-    return enqueueOperation(async () => {
-      if (await hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME)) await operation();
-    });
-  }
 
   return {
     ...createLocationAccess(),
@@ -81,15 +70,22 @@ export function createLocationService(): LocationProvider {
       const startTask = (): Promise<void> =>
         startLocationUpdatesAsync(LOCATION_TASK_NAME, buildTaskOptions(title, body));
       // A registered task is started again, because a restored one can lack its foreground service.
-      await enqueueOperation(startTask);
+      await startTask();
+      isTracking = true;
       if (!isFirstStart) return;
       isFirstStart = false;
       // The prompt follows the start because it pauses the activity, and Android then rejects a start.
       // Starting again posts the notification that Android suppressed.
       promptForNotificationPermission()
-        .then((isNewlyGranted) => (isNewlyGranted ? enqueueIfTracking(startTask) : undefined))
+        .then((isNewlyGranted) => (isNewlyGranted && isTracking ? startTask() : undefined))
         .catch((error: unknown) => console.warn('Posting the recording notification failed.', error));
     },
-    stopTracking: () => enqueueIfTracking(() => stopLocationUpdatesAsync(LOCATION_TASK_NAME)),
+    async stopTracking() {
+      isTracking = false;
+      // Stopping an unregistered task rejects.
+      if (await hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME)) {
+        await stopLocationUpdatesAsync(LOCATION_TASK_NAME);
+      }
+    },
   };
 }
