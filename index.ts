@@ -1,0 +1,4 @@
+import { registerPhoneApp } from '@/registerPhoneApp';
+import { createNativeServices } from '@/services/native/createNativeServices';
+
+registerPhoneApp(createNativeServices());
