@@ -1,8 +1,11 @@
+const { projects } = require('../../jest.config');
+
 /** The checks behind `npm run check:native`. They run Metro, so they are not part of `npm test`. */
 module.exports = {
+  ...projects.find(({ displayName }) => displayName === 'logic'),
+  displayName: 'native',
   rootDir: '../..',
-  roots: ['<rootDir>/test/native'],
-  testMatch: ['**/*.check.ts'],
+  testMatch: ['<rootDir>/test/native/*.check.ts'],
   testTimeout: 900_000,
   verbose: true,
 };
