@@ -2,9 +2,10 @@ import type { LineLayerSpecification, StyleSpecification } from '@maplibre/mapli
 import { lruMemoize } from '@reduxjs/toolkit';
 import type { FeatureCollection } from 'geojson';
 
-import { RADIANS_PER_DEGREE } from '@/src/domain/geometry/wgs84';
 import { COLORS } from '@/src/styles/tokens';
 import type { Camera } from '@/src/types/settings';
+
+import { convertLatitudeToMercator, convertMercatorToLatitude } from './drawing/screenProjection';
 
 /** A 512-pixel tile has 8 cells per side, so a cell is 64 to 128 pixels wide on screen. */
 const CELLS_PER_TILE = 8;
@@ -25,24 +26,17 @@ export const GRID_LAYER: LineLayerSpecification = {
   paint: { 'line-color': COLORS.dividerOnDark, 'line-width': 1 },
 };
 
-/** The side of a tile on the unit-sphere Mercator plane, whose axes run from -π to π. */
-function getTileSize(zoomLevel: number): number {
-  return (2 * Math.PI) / 2 ** zoomLevel;
-}
-
-function listLineOffsets(tileIndex: number, tileSize: number): number[] {
+function listLineOffsets(tileIndex: number, tileSizeDegrees: number): number[] {
   return Array.from(
     { length: 2 * GRID_RADIUS_CELLS + 1 },
-    (_, lineIndex) => (tileIndex + (lineIndex - GRID_RADIUS_CELLS) / CELLS_PER_TILE) * tileSize,
+    (_, lineIndex) => (tileIndex + (lineIndex - GRID_RADIUS_CELLS) / CELLS_PER_TILE) * tileSizeDegrees,
   );
 }
 
 const buildGridAroundTile = lruMemoize(
-  (tileX: number, tileY: number, tileSize: number): FeatureCollection => {
-    const longitudes = listLineOffsets(tileX, tileSize).map((x) => x / RADIANS_PER_DEGREE);
-    const latitudes = listLineOffsets(tileY, tileSize).map(
-      (y) => Math.atan(Math.sinh(y)) / RADIANS_PER_DEGREE,
-    );
+  (tileX: number, tileY: number, tileSizeDegrees: number): FeatureCollection => {
+    const longitudes = listLineOffsets(tileX, tileSizeDegrees);
+    const latitudes = listLineOffsets(tileY, tileSizeDegrees).map(convertMercatorToLatitude);
     const endIndexes = [0, 2 * GRID_RADIUS_CELLS];
     const coordinates = [
       ...longitudes.map((lon) => endIndexes.map((index) => [lon, latitudes[index]])),
@@ -57,8 +51,8 @@ const buildGridAroundTile = lruMemoize(
 
 /** Returns the same reference until `camera` reaches another tile or integer zoom level. */
 export function buildGridSource({ center, zoom }: Camera): FeatureCollection {
-  const tileSize = getTileSize(Math.floor(zoom));
-  const x = center.lon * RADIANS_PER_DEGREE;
-  const y = Math.asinh(Math.tan(center.lat * RADIANS_PER_DEGREE));
-  return buildGridAroundTile(Math.round(x / tileSize), Math.round(y / tileSize), tileSize);
+  const tileSizeDegrees = 360 / 2 ** Math.floor(zoom);
+  const tileX = Math.round(center.lon / tileSizeDegrees);
+  const tileY = Math.round(convertLatitudeToMercator(center.lat) / tileSizeDegrees);
+  return buildGridAroundTile(tileX, tileY, tileSizeDegrees);
 }
