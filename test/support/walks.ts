@@ -1,3 +1,7 @@
+import { convertFixToPoint } from '@/src/domain/recording/classifyFix';
+import { listTrackPoints } from '@/src/domain/recording/track';
+import { advanceTrackFilter, finishTrackFilter, startTrackFilter } from '@/src/domain/recording/trackFilter';
+
 import { createPoint, ORIGIN, SQUARE_OFFSETS } from './geodesy';
 
 /** Synthetic walks. Offsets are meters east and north of the origin. */
@@ -48,4 +52,41 @@ export function createWalkFixes(offsets, { speedMps = 1.4, intervalMs = 1_000, .
     intervalMs,
     ...options,
   });
+}
+
+/** A seeded generator of standard normal values: a 32-bit linear congruential generator and Box-Muller. */
+function createNormalGenerator(seed) {
+  let state = Math.imul(seed, 0x9e3779b1);
+  const generateUniform = () => {
+    state = (Math.imul(state, 1_664_525) + 1_013_904_223) >>> 0;
+    return (state + 0.5) / 2 ** 32;
+  };
+  return () => Math.sqrt(-2 * Math.log(generateUniform())) * Math.cos(2 * Math.PI * generateUniform());
+}
+
+/**
+ * Adds first-order Gauss-Markov noise, the usual model of GPS error. `deviationM` is the standard deviation
+ * per axis, and `correlationCount` is the correlation time in samples; 0 gives white noise.
+ */
+export function addNoise(offsets, { seed, deviationM = 2, correlationCount = 60 }) {
+  const generateNormal = createNormalGenerator(seed);
+  const correlation = Math.exp(-1 / correlationCount);
+  let errors = [generateNormal(), generateNormal()];
+  return offsets.map((offset) => {
+    errors = errors.map((error) => correlation * error + Math.sqrt(1 - correlation ** 2) * generateNormal());
+    return offset.map((valueM, axis) => valueM + deviationM * errors[axis]);
+  });
+}
+
+/** One recorded point per offset. The points at `gapIndexes` end a gap. */
+export function createGpsPoints(offsets, { gapIndexes = [], ...options } = {}) {
+  return createFixes(offsets, options).map((fix, index) => ({
+    ...convertFixToPoint(fix),
+    ...(gapIndexes.includes(index) && { isAfterGap: true }),
+  }));
+}
+
+/** The points that one recording interval yields. */
+export function filterFixes(fixes, baseTrack = null) {
+  return listTrackPoints(finishTrackFilter(fixes.reduce(advanceTrackFilter, startTrackFilter(baseTrack))));
 }
