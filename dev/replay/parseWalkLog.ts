@@ -14,6 +14,7 @@ function parseRows(text: string): Row[] {
   parse(text, {
     bom: true,
     trim: true,
+    delimiter: [',', ';', '\t'],
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
     skip_records_with_empty_values: true,
@@ -31,8 +32,8 @@ function parseHeader({ lineNumber, values }: Row): (Column | undefined)[] {
   const missingColumns = REQUIRED_COLUMNS.filter((column) => !columns.includes(column));
   if (missingColumns.length > 0) {
     throw new Error(
-      `Line ${lineNumber}: the header lacks ${missingColumns.join(', ')}. Expected the comma-separated ` +
-        `UTF-8 header "${COLUMNS.join()}", found ${JSON.stringify(values.join().slice(0, 80))}.`,
+      `Line ${lineNumber}: the header lacks ${missingColumns.join(', ')}. Expected the UTF-8 header ` +
+        `"${COLUMNS.join()}", found ${JSON.stringify(values.join().slice(0, 80))}.`,
     );
   }
   const duplicateColumn = columns.find((column, index) => column && columns.indexOf(column) !== index);
@@ -42,7 +43,8 @@ function parseHeader({ lineNumber, values }: Row): (Column | undefined)[] {
 
 function parseFix({ lineNumber, values }: Row, columns: (Column | undefined)[], startMs: number): Fix {
   if (values.length !== columns.length) {
-    throw new Error(`Line ${lineNumber}: expected ${columns.length} values, found ${values.length}.`);
+    const hint = values.length > columns.length ? ' The decimal separator must be a period.' : '';
+    throw new Error(`Line ${lineNumber}: expected ${columns.length} values, found ${values.length}.${hint}`);
   }
   const getValue = (column: Column): string => values[columns.indexOf(column)] ?? '';
   const parseNumber = (column: Column): number => {
