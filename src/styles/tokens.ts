@@ -27,6 +27,8 @@ export const COLORS = {
   preview: '#38bdf8',
   controlOnDark: 'rgba(255, 255, 255, 0.08)',
   controlOutlineOnDark: 'rgba(255, 255, 255, 0.18)',
+  ripple: 'rgba(15, 23, 42, 0.1)',
+  swatchOutline: 'rgba(148, 163, 184, 0.6)',
   backdrop: 'rgba(15, 23, 42, 0.55)',
 } as const;
 

@@ -12,7 +12,8 @@ export type Point = Coordinate & {
 /** Rings are open: the last vertex does not repeat the first. */
 export type AreaShape = { points: Point[]; holes: Point[][] };
 
-export type MeasurementType = 'area' | 'distance' | 'marker';
+export const MEASUREMENT_TYPES = ['area', 'distance', 'marker'] as const;
+export type MeasurementType = (typeof MEASUREMENT_TYPES)[number];
 
 /** `holes` is empty unless `type` is `area`. */
 export type Shape = AreaShape & { type: MeasurementType };

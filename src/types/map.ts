@@ -1,4 +1,6 @@
-import type { FeatureCollection } from 'geojson';
+import type { Feature, FeatureCollection } from 'geojson';
+
+import type { Camera } from './settings';
 
 /**
  * `saved` is the library, `active` is the shape being drawn, walked or previewed, and `location` is the
@@ -14,3 +16,9 @@ export type ImageryStatus = 'loading' | 'loaded' | 'unavailable';
 
 export type Size = { width: number; height: number };
 export type Insets = { top: number; right: number; bottom: number; left: number };
+
+/** What the user sees of the map. */
+export type Viewport = { camera: Camera; size: Size };
+
+/** The features of a source and of its label source. */
+export type FeatureSet = { shapes: Feature[]; labels: Feature[] };

@@ -1,8 +1,8 @@
-import type { Coordinate, Point } from './geometry';
+import type { Coordinate, MeasurementType, Point } from './geometry';
 
 /** A location report as the device delivers it; nothing is validated yet. */
 export type Fix = Coordinate & {
-  /** In the fixes' clock, which can differ from the phone's clock. */
+  /** An integer in the fixes' clock, which can differ from the phone's clock. */
   timestampMs: number;
   accuracyM: number | null;
   speedMps: number | null;
@@ -32,3 +32,19 @@ export type RingRepair = {
 
 /** An edge of a recorded shape that was not walked. */
 export type Gap = { start: Coordinate; end: Coordinate; lengthM: number };
+
+/** A bound starts in the phone's clock and moves to the fixes' clock once their offset is confirmed. */
+export type IntervalBound = { clock: 'phone' | 'fix'; timeMs: number };
+
+/** From Start or Resume to Pause or Finish. `end` is null while recording. */
+export type RecordingInterval = { start: IntervalBound; end: IntervalBound | null };
+
+export type GpsSessionProgress = {
+  status: Exclude<GpsSessionStatus, 'idle'>;
+  pauseReason: PauseReason | null;
+  intervals: RecordingInterval[];
+  /** The phone's clock minus the fixes' clock; null before the first fix. */
+  clockOffsetMs: number | null;
+};
+
+export type GpsSession = GpsSessionProgress & { draftId: string; measurementType: MeasurementType };

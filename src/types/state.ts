@@ -28,3 +28,6 @@ export type LibraryChangeSet = {
 
 /** One transaction. */
 export type ChangeSet = LibraryChangeSet & Partial<SingletonState>;
+
+export const COLLECTION_NAMES = ['measurements', 'groups', 'photos'] as const;
+export const SINGLETON_NAMES = ['settings', 'entitlement', 'draft', 'draftDetails', 'lastCamera'] as const;

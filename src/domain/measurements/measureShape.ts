@@ -2,7 +2,7 @@ import { computeGeodesicAreaM2 } from '@/src/domain/geometry/computeGeodesicArea
 import { computePathLengthM, computePerimeterM } from '@/src/domain/geometry/computePathLengthM';
 import { normalizeShape } from '@/src/domain/geometry/normalizeShape';
 import { isGpsPoint } from '@/src/domain/geometry/points';
-import type { Shape } from '@/src/types/geometry';
+import type { Shape, ShapeDefect } from '@/src/types/geometry';
 import type { MeasurementSource, ShapeValues } from '@/src/types/measurement';
 
 export function computeShapeValues(shape: Shape): ShapeValues {
@@ -24,4 +24,10 @@ function detectSource({ points, holes }: Shape): MeasurementSource {
 export function measureShape(shape: Shape): Shape & ShapeValues & { source: MeasurementSource } {
   const normalized = normalizeShape(shape);
   return { ...normalized, ...computeShapeValues(normalized), source: detectSource(normalized) };
+}
+
+/** A defective shape has no area or length to show: the lobes of a crossed ring, for one, cancel out. */
+export function computeDisplayedValues(shape: Shape, defect: ShapeDefect | null): ShapeValues {
+  const values = computeShapeValues(shape);
+  return defect ? { ...values, areaM2: null, lengthM: null } : values;
 }
