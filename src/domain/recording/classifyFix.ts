@@ -7,10 +7,15 @@ export function isValidFix(fix: Fix): fix is ValidFix {
   return (
     Math.abs(fix.lat) <= 90 &&
     Math.abs(fix.lon) <= 180 &&
-    Number.isFinite(fix.timestampMs) &&
+    Number.isInteger(fix.timestampMs) &&
     fix.accuracyM !== null &&
     fix.accuracyM > 0
   );
+}
+
+/** The valid fixes of a delivery in timestamp order. */
+export function normalizeDelivery(fixes: Fix[]): ValidFix[] {
+  return fixes.filter(isValidFix).sort((first, second) => first.timestampMs - second.timestampMs);
 }
 
 export function isAccurateFix(fix: ValidFix): boolean {

@@ -31,7 +31,7 @@ export type DriftFilterState = Readonly<{
   track: Track;
   baseTrack: Track;
   lastFix: ValidFix | null;
-  /** The timestamp of the latest fix that was followed by more than `GAP_DURATION_MS` without one. */
+  /** The timestamp of the latest fix that was followed by an outage or a jump. */
   outageStartMs: number;
   reversal: Reversal | null;
 }>;
@@ -147,6 +147,11 @@ export function advanceDriftFilter(state: DriftFilterState, fix: ValidFix): Drif
   const { lastFix } = state;
   const outageStartMs = lastFix && isOutage(lastFix, fix) ? lastFix.timestampMs : state.outageStartMs;
   return applyFix({ ...state, lastFix: fix, outageStartMs }, fix);
+}
+
+/** Makes the next edge a gap if it is long enough: the position jumped there, so nobody walked it. */
+export function markJump(state: DriftFilterState): DriftFilterState {
+  return state.lastFix ? { ...state, outageStartMs: state.lastFix.timestampMs } : state;
 }
 
 /** Includes the pending points when the last fix is more than half of `MIN_DRIFT_RADIUS_M` away. */

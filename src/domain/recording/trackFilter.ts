@@ -6,6 +6,7 @@ import {
   finishDriftFilter,
   isAdvancing,
   isOutage,
+  markJump,
   startDriftFilter,
   type DriftFilterState,
 } from './driftFilter';
@@ -140,8 +141,11 @@ export function advanceTrackFilter(state: TrackFilterState, fix: ValidFix): Trac
 
   // The segment after a jump replaces an unconfirmed one, such as a wrong first position.
   return isConfirmed(segment)
-    ? createState(startSegment(segment.driftState, fix, segment.speedMps), segment)
-    : createState(startSegment(segment.initialDriftState, fix, segment.speedMps), fallback ?? segment);
+    ? createState(startSegment(markJump(segment.driftState), fix, segment.speedMps), segment)
+    : createState(
+        startSegment(markJump(segment.initialDriftState), fix, segment.speedMps),
+        fallback ?? segment,
+      );
 }
 
 /** Ends a recording interval: drops an unconfirmed jump and flushes the points of a pending turn. */
