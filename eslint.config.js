@@ -24,7 +24,16 @@ const IMPORT_ZONES = [
     message: 'Imports run one way: screens, components and hooks, services, store, maps, domain, types.',
   })),
   {
-    target: ['App.tsx', 'index.ts', 'config', 'screens', 'components', 'services', 'src'],
+    target: [
+      'App.tsx',
+      'index.ts',
+      'registerPhoneApp.tsx',
+      'config',
+      'screens',
+      'components',
+      'services',
+      'src',
+    ],
     from: ['dev', 'test'],
     message: 'Production code must not import dev/ or test/.',
   },

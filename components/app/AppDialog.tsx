@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Dialog } from 'react-native-paper';
+
+import type { DialogRequest } from '@/screens/contexts/FeedbackContext';
+import { translate } from '@/src/i18n/translate';
+import { SPACING } from '@/src/styles/tokens';
+
+import { TextButton } from './AppButton';
+import { AppText } from './AppText';
+
+type AppDialogProps = { request: DialogRequest; onClose: () => void };
+
+export function AppDialog({
+  request: { title, body, cancelLabel, actions },
+  onClose,
+}: AppDialogProps): ReactElement {
+  return (
+    <Dialog visible style={styles.dialog} onDismiss={onClose}>
+      <View role="alertdialog" aria-label={title} style={styles.content}>
+        <AppText role="heading" variant="title">
+          {title}
+        </AppText>
+        <AppText tone="muted">{body}</AppText>
+        <View style={styles.actions}>
+          <TextButton label={cancelLabel ?? translate('common.cancel')} tone="muted" onPress={onClose} />
+          {actions.map(({ label, isDestructive, onPress }) => (
+            <TextButton
+              key={label}
+              label={label}
+              tone={isDestructive ? 'danger' : 'accent'}
+              onPress={() => {
+                onClose();
+                onPress();
+              }}
+            />
+          ))}
+        </View>
+      </View>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { width: '90%', maxWidth: 400, marginHorizontal: 0, alignSelf: 'center' },
+  content: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.md, gap: SPACING.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: SPACING.sm,
+    marginTop: SPACING.sm,
+    marginRight: -SPACING.sm,
+  },
+});

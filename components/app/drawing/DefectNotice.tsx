@@ -1,0 +1,24 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import { translate } from '@/src/i18n/translate';
+import type { ShapeDefect } from '@/src/types/geometry';
+
+import { Notice } from '../Notice';
+
+export function describeBlockedSave({ reason }: ShapeDefect): string {
+  return translate('drawing.notSaved', { remedy: translate(`drawing.remedies.${reason}`) });
+}
+
+type DefectNoticeProps = { defect: ShapeDefect } & Pick<ComponentProps<typeof Notice>, 'action'>;
+
+export function DefectNotice({ defect: { reason }, action }: DefectNoticeProps): ReactElement {
+  return (
+    <Notice
+      icon="alert-circle"
+      tone="danger"
+      title={translate(`failures.${reason}`)}
+      body={translate(`drawing.remedies.${reason}`)}
+      action={action}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { memo, useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useMapProvider } from '@/screens/contexts/MapProviderContext';
+import { useRuntime } from '@/screens/contexts/RuntimeContext';
+import { useAppSelector } from '@/src/hooks/useAppSelector';
+import { useObservable } from '@/src/hooks/useObservable';
+import type { ImageryStatus } from '@/src/types/map';
+import type { Measurement } from '@/src/types/measurement';
+
+import { useMapController, useMapState } from './mapHooks';
+import { OfflineBanner } from './OfflineBanner';
+import { useFollowLocation } from './useFollowLocation';
+import { useInitialCamera } from './useInitialCamera';
+import { useMapSources } from './useMapSources';
+
+export type MapCanvasProps = {
+  /** Memoized: a new array rebuilds the saved-shapes source. */
+  measurements: Measurement[];
+  /** The map opens at the stored camera and stores its own. */
+  isCameraStored?: boolean;
+  /** Taps place points, so a double tap must not zoom. */
+  isDrawing?: boolean;
+};
+
+export const MapCanvas = memo(function MapCanvas({
+  measurements,
+  isCameraStored = false,
+  isDrawing,
+}: MapCanvasProps): ReactElement {
+  const { connectivity, location } = useRuntime();
+  const { MapView } = useMapProvider();
+  const { attachView, handleTap, handleCameraChange } = useMapController();
+  const { isOnline } = useObservable(connectivity);
+  const [imageryStatus, setImageryStatus] = useState<ImageryStatus>('loading');
+  const mapStyle = useAppSelector((state) => state.settings.mapStyle);
+  const initialCamera = useInitialCamera(isCameraStored);
+  const sources = useMapSources(measurements);
+  const bottomInset = useMapState('bottomInset');
+  useEffect(() => location.retainWatcher(), [location]);
+  useFollowLocation();
+
+  return (
+    <>
+      <View style={StyleSheet.absoluteFill}>
+        <MapView
+          ref={attachView}
+          mapStyle={mapStyle}
+          isOnline={isOnline}
+          initialCamera={initialCamera}
+          sources={sources}
+          isDoubleTapZoomEnabled={!isDrawing}
+          bottomInset={bottomInset}
+          onTap={handleTap}
+          onCameraChange={handleCameraChange}
+          onImageryStatusChange={setImageryStatus}
+        />
+      </View>
+      {(!isOnline || imageryStatus === 'unavailable') && <OfflineBanner />}
+    </>
+  );
+});
