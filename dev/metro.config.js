@@ -1,0 +1,11 @@
+const fs = require('node:fs');
+const path = require('node:path');
+
+const { createMetroConfig } = require('../config/createMetroConfig');
+
+// These libraries load a file by URL, so it must be in the public directory.
+for (const file of ['maplibre-gl/dist/maplibre-gl-worker.mjs', 'sql.js/dist/sql-wasm-browser.wasm']) {
+  fs.cpSync(require.resolve(file), path.join(__dirname, 'public/vendor', path.basename(file)));
+}
+
+module.exports = createMetroConfig(__dirname);
