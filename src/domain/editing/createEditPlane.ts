@@ -5,6 +5,7 @@ import { normalizeRing, normalizeShape } from '@/src/domain/geometry/normalizeSh
 import { createManualPoint } from '@/src/domain/geometry/points';
 import type { AreaShape, Coordinate, Point } from '@/src/types/geometry';
 
+import { appendToMultimap } from './topology/appendToMultimap';
 import type { Edge, Polygon, Ring, Vertex } from './topology/edges';
 
 /** Converts between shapes and edges in meters. The `project` functions throw on a malformed shape. */
@@ -30,16 +31,24 @@ function setGapFlag(point: Point, isGap: boolean): Point {
 
 export function createEditPlane(origin: Coordinate): EditPlane {
   const { project, unproject } = createLocalProjection(origin);
+  const verticesByLatitude = new Map<number, Vertex[]>();
 
-  const createVertex = (point: Point): Vertex => {
+  // Equal coordinates share one vertex: a hole can touch the outer ring, and a line can return to its own point.
+  const internVertex = (point: Point): Vertex => {
     if (!Number.isFinite(point.lat + point.lon)) {
       throw new RangeError(`lat and lon must be finite; received ${point.lat} and ${point.lon}.`);
     }
-    return { position: project(point), point };
+    const existingVertex = verticesByLatitude
+      .get(point.lat)
+      ?.find((vertex) => vertex.point?.lon === point.lon);
+    if (existingVertex) return existingVertex;
+    const vertex = { position: project(point), point };
+    appendToMultimap(verticesByLatitude, point.lat, vertex);
+    return vertex;
   };
 
   const projectRing = (points: Point[]): Ring => {
-    const vertices = normalizeRing(points).map(createVertex);
+    const vertices = normalizeRing(points).map(internVertex);
     if (vertices.length < MIN_POINT_COUNTS.area) {
       throw new RangeError(`A ring needs ${MIN_POINT_COUNTS.area} vertices; received ${vertices.length}.`);
     }
@@ -60,14 +69,8 @@ export function createEditPlane(origin: Coordinate): EditPlane {
   return {
     projectArea: ({ points, holes }) => [points, ...holes].map(projectRing),
     projectLine(line) {
-      // A line that returns to one of its points must share that vertex.
-      const verticesByCoordinate = new Map<string, Vertex>();
-      const vertices = normalizeShape({ type: 'distance', points: line, holes: [] }).points.map((point) => {
-        const key = `${point.lat},${point.lon}`;
-        const vertex = verticesByCoordinate.get(key) ?? createVertex(createManualPoint(point));
-        verticesByCoordinate.set(key, vertex);
-        return vertex;
-      });
+      const { points } = normalizeShape({ type: 'distance', points: line, holes: [] });
+      const vertices = points.map(createManualPoint).map(internVertex);
       return vertices.slice(1).map((end, index) => ({ start: vertices[index], end, isGap: false }));
     },
     unprojectArea(polygon) {

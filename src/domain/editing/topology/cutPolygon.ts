@@ -3,6 +3,7 @@ import { interpolatePosition, isInsideRing } from '@/src/domain/geometry/planar'
 
 import { appendToMultimap } from './appendToMultimap';
 import {
+  collectVertices,
   computeVertexDistanceM,
   getRingPositions,
   reverseEdges,
@@ -11,10 +12,9 @@ import {
   type Ring,
   type Vertex,
 } from './edges';
-import { findIntersections } from './findIntersections';
 import { nodeBoundaries } from './nodeBoundaries';
+import { nodeLine } from './nodeLine';
 import { computeSignedPlanarAreaM2, isSliver } from './planarArea';
-import { subdivideEdges } from './subdivideEdges';
 import { traceFaces } from './traceFaces';
 
 /** An edge of the line inside the polygon, in both directions. */
@@ -24,10 +24,6 @@ type Cut = Edge[];
 function orientRing(ring: Ring, ringIndex: number): Ring {
   const isCounterclockwise = computeSignedPlanarAreaM2(ring) > 0;
   return isCounterclockwise === (ringIndex === 0) ? ring : reverseEdges(ring);
-}
-
-function collectVertices(edges: Edge[]): Set<Vertex> {
-  return new Set(edges.flatMap(({ start, end }) => [start, end]));
 }
 
 /** Selects the distinct interior edges of a noded line between its first and last contact with the boundary. */
@@ -71,13 +67,8 @@ function traceFacesWithoutSlivers(boundary: Edge[], cutsByDescendingLength: Cut[
 }
 
 /** Removes the vertices that the line inserted into the boundary where it cut nothing. */
-function removeUnusedIntersections(ring: Ring, boundaryEdges: Set<Edge>): Ring {
-  const keptEdges = ring.filter(
-    (edge, index) =>
-      edge.start.point !== null ||
-      !boundaryEdges.has(edge) ||
-      !boundaryEdges.has(ring[(index || ring.length) - 1]),
-  );
+function removeUnusedIntersections(ring: Ring, cutVertices: Set<Vertex>): Ring {
+  const keptEdges = ring.filter(({ start }) => start.point !== null || cutVertices.has(start));
   if (keptEdges.length === ring.length) return ring;
   return keptEdges.map((edge, index) => ({ ...edge, end: keptEdges[(index + 1) % keptEdges.length].start }));
 }
@@ -86,8 +77,7 @@ function removeUnusedIntersections(ring: Ring, boundaryEdges: Set<Edge>): Ring {
 export function cutPolygon(polygon: Polygon, line: Edge[]): Polygon[] {
   const getNodedPath = nodeBoundaries(polygon, [line], TOUCH_TOLERANCE_M);
   const nodedPolygon = polygon.map(getNodedPath).map(orientRing);
-  const snappedLine = getNodedPath(line);
-  const nodedLine = subdivideEdges(snappedLine, findIntersections(snappedLine, snappedLine));
+  const nodedLine = nodeLine(getNodedPath(line));
 
   const computeLengthM = ([{ start, end }]: Cut): number => computeVertexDistanceM(start, end);
   const cuts = selectCuts(nodedPolygon, nodedLine).sort(
@@ -95,9 +85,8 @@ export function cutPolygon(polygon: Polygon, line: Edge[]): Polygon[] {
   );
   if (cuts.length === 0) return [polygon];
 
-  const boundary = nodedPolygon.flat();
-  const subdividedEdges = new Set(boundary.filter(({ start, end }) => !start.point || !end.point));
-  return traceFacesWithoutSlivers(boundary, cuts).map((face) =>
-    face.map((ring) => removeUnusedIntersections(ring, subdividedEdges)),
-  );
+  const faces = traceFacesWithoutSlivers(nodedPolygon.flat(), cuts);
+  const cutEdges = new Set(cuts.flat());
+  const cutVertices = collectVertices(faces.flat(2).filter((edge) => cutEdges.has(edge)));
+  return faces.map((face) => face.map((ring) => removeUnusedIntersections(ring, cutVertices)));
 }

@@ -38,3 +38,9 @@ export function reverseEdges(edges: Edge[]): Edge[] {
 export function getRingPositions(ring: Segment[]): Vector[] {
   return ring.map((segment) => segment.start.position);
 }
+
+export function collectVertices(segments: Segment[]): Set<Vertex> {
+  const vertices = new Set<Vertex>();
+  for (const { start, end } of segments) vertices.add(start).add(end);
+  return vertices;
+}

@@ -1,11 +1,20 @@
 import Flatbush from 'flatbush';
 
+import { computePlanarDistance, projectOntoSegment } from '@/src/domain/geometry/planar';
+import type { Vector } from '@/src/types/geometry';
+
 import type { Segment } from './edges';
 
 type Box = { minX: number; minY: number; maxX: number; maxY: number };
 
 /** Consecutive segments are adjacent in space, so one box per block keeps the index small. */
 const SEGMENTS_PER_BLOCK = 8;
+
+function splitIntoBlocks<Item>(items: Item[]): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / SEGMENTS_PER_BLOCK) }, (_, index) =>
+    items.slice(index * SEGMENTS_PER_BLOCK, (index + 1) * SEGMENTS_PER_BLOCK),
+  );
+}
 
 function computeBox(segments: Segment[], marginM: number): Box {
   let minX = Infinity;
@@ -32,20 +41,14 @@ function areRangesNearby(first: Segment, second: Segment, axisIndex: 0 | 1, dist
   );
 }
 
-export function splitIntoBlocks<Item>(items: Item[], blockSize: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / blockSize) }, (_, index) =>
-    items.slice(index * blockSize, (index + 1) * blockSize),
-  );
-}
-
-/** Finds each pair of one segment from either list whose bounding boxes are within `distanceM`. */
+/** Finds every pair of one segment from each list that is within `distanceM`, and some farther pairs. */
 export function findNearbyPairs<First extends Segment, Second extends Segment>(
   firstSegments: First[],
   secondSegments: Second[],
   distanceM: number,
 ): [First, Second][] {
   if (secondSegments.length === 0) return [];
-  const secondBlocks = splitIntoBlocks(secondSegments, SEGMENTS_PER_BLOCK);
+  const secondBlocks = splitIntoBlocks(secondSegments);
   const spatialIndex = new Flatbush(secondBlocks.length);
   for (const block of secondBlocks) {
     const { minX, minY, maxX, maxY } = computeBox(block, 0);
@@ -54,11 +57,14 @@ export function findNearbyPairs<First extends Segment, Second extends Segment>(
   spatialIndex.finish();
 
   const pairs: [First, Second][] = [];
-  for (const block of splitIntoBlocks(firstSegments, SEGMENTS_PER_BLOCK)) {
+  for (const block of splitIntoBlocks(firstSegments)) {
     const { minX, minY, maxX, maxY } = computeBox(block, distanceM);
-    for (const second of spatialIndex
-      .search(minX, minY, maxX, maxY)
-      .flatMap((index) => secondBlocks[index])) {
+    const center: Vector = [(minX + maxX) / 2, (minY + maxY) / 2];
+    const radiusM = computePlanarDistance(center, [maxX, maxY]);
+    const candidates = spatialIndex.search(minX, minY, maxX, maxY).flatMap((index) => secondBlocks[index]);
+    for (const second of candidates) {
+      // The box of a long diagonal, such as a split line, overlaps almost every block.
+      if (projectOntoSegment(center, second.start.position, second.end.position).distance > radiusM) continue;
       for (const first of block) {
         if (areRangesNearby(first, second, 0, distanceM) && areRangesNearby(first, second, 1, distanceM)) {
           pairs.push([first, second]);
