@@ -6,8 +6,8 @@ import type { Coordinate, Shape } from '@/src/types/geometry';
 
 export type ExportGeometry = Point | LineString | Polygon;
 
-/** About 1 µm, so that even a plot 10 cm wide reads back within 0.01%. */
-export const COORDINATE_DECIMAL_COUNT = 11;
+/** About 0.1 µm, so that even a plot 10 cm wide reads back within 0.01%. */
+export const COORDINATE_DECIMAL_COUNT = 12;
 
 const COORDINATE_SCALE = 10 ** COORDINATE_DECIMAL_COUNT;
 

@@ -56,8 +56,8 @@ function isCoordinatePair(first: Angle, separator: string, second: Angle): boole
   if (first.fieldCount !== second.fieldCount) return false;
   // `114 55` is a postal code, and `48 12.5` is one angle with minutes.
   if (separator === ' ') return !isPlainInteger(first) && !isPlainInteger(second);
-  // `48,15` is one number with a decimal comma.
-  return separator !== ',' || !isPlainInteger(first) || !isPlainInteger(second);
+  // `48,15` is one number with a decimal comma, and `12/3` is a lot number.
+  return ![',', '/'].includes(separator) || !isPlainInteger(first) || !isPlainInteger(second);
 }
 
 /** Commas and spaces also occur inside an angle, so every index is tried as the end of the first one. */
