@@ -73,6 +73,11 @@ test.each([
   expect(splitArea(squareWithHole, createLine(line))).toEqual({ ok: false, reason: 'lineDoesNotCross' });
 });
 
+test('parts merge back when the line crosses itself 1 cm from the boundary', () => {
+  const line = createLine('90,109 10,48 71,102 121,88.01');
+  expectLosslessSplit(square, getShapes(splitArea(square, line)));
+});
+
 test('an empty line is refused', () => {
   expect(splitArea(square, [])).toEqual({ ok: false, reason: 'lineDoesNotCross' });
 });

@@ -84,6 +84,12 @@ function findEdgeContacts(
   nearestEdges.forEach(({ target: edge, distanceM }, vertex) => {
     const { fraction } = projectOntoSegment(vertex.position, edge.start.position, edge.end.position);
     if (fraction === 0 || fraction === 1) return;
+    // The boundaries already meet there, and a second snap would fold a short edge.
+    const isNearMatch = [edge.start, edge.end].some(
+      (endpoint) =>
+        matchedVertices.has(endpoint) && computeVertexDistanceM(vertex, endpoint) <= TOUCH_TOLERANCE_M,
+    );
+    if (isNearMatch && distanceM > COINCIDENCE_TOLERANCE_M) return;
     if (distanceM > transversalToleranceM && isTransversal(vertex, neighbors.get(vertex) ?? [], edge)) return;
     const position = interpolatePosition(edge.start.position, edge.end.position, fraction);
     contacts.push({
