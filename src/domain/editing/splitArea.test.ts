@@ -16,6 +16,7 @@ import {
   starOffsetsArbitrary,
 } from '@/test/support/shapeArbitraries';
 
+import { mergeAreas } from './mergeAreas';
 import { splitArea } from './splitArea';
 
 const square = createArea();
@@ -75,7 +76,8 @@ test.each([
 
 test('parts merge back when the line crosses itself 1 cm from the boundary', () => {
   const line = createLine('90,109 10,48 71,102 121,88.01');
-  expectLosslessSplit(square, getShapes(splitArea(square, line)));
+  const parts = getShapes(splitArea(square, line));
+  expect(summarizeParts(mergeAreas(parts))).toEqual([{ areaM2: 10_000, vertexCounts: [7] }]);
 });
 
 test('an empty line is refused', () => {
