@@ -17,11 +17,14 @@ import type { Track } from '@/src/domain/recording/track';
 import { createTrackBuilder, type TrackBase } from '@/src/domain/recording/trackBuilder';
 import type { Draft } from '@/src/types/measurement';
 import type { GpsSession, PauseReason, ValidFix } from '@/src/types/recording';
-import type { Clock, Database } from '@/src/types/services';
+import type { Clock, Database, Unsubscribe } from '@/src/types/services';
 
 import { createObservable, type Observable } from '../observable';
 import { getErrorMessage } from '../serviceErrors';
 import { createFixJournal, readJournal } from '../storage/fixJournal';
+
+/** Each fix retries a failed write too; the timer covers a pause or a lost signal. */
+const WRITE_RETRY_DELAY_MS = 5_000;
 
 export type RecorderState = { session: GpsSession | null; track: Track; storageErrorMessage: string | null };
 
@@ -53,6 +56,7 @@ export function createRecorder({ database, clock, launchTimeMs, getClockOffset }
   const journal = createFixJournal(database);
   const builder = createTrackBuilder();
   let { session } = stored;
+  let cancelRetry: Unsubscribe | undefined;
   let inheritedLaunch =
     session?.status === 'recording'
       ? { phoneTimeMs: launchTimeMs, lastRecordedMs: getLastRecordedMs(session, stored.fixes) }
@@ -77,11 +81,13 @@ export function createRecorder({ database, clock, launchTimeMs, getClockOffset }
     if (session?.status === 'recording' && builder.computeTrack()?.pointCount === MAX_POINT_COUNT) {
       stopRecording(session, 'pointLimit');
     }
+    cancelRetry?.();
     let storageErrorMessage = null;
     try {
       journal.flushChanges();
     } catch (error) {
       storageErrorMessage = getErrorMessage(error);
+      cancelRetry = clock.startTimer(commitState, WRITE_RETRY_DELAY_MS);
     }
     state.setValue({ session, track: builder.computeTrack(), storageErrorMessage });
   }

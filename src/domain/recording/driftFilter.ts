@@ -154,9 +154,17 @@ export function markJump(state: DriftFilterState): DriftFilterState {
   return state.lastFix ? { ...state, outageStartMs: state.lastFix.timestampMs } : state;
 }
 
+/** Moves the last point forward to `fix`, because the spacing rule leaves a track up to 3 m short of its end. */
+function extendLastEdge(track: TrackNode, fix: ValidFix, baseTrack: Track): TrackNode {
+  const { point, previous } = track;
+  if (track === baseTrack || !previous || previous === baseTrack || point.isAfterGap) return track;
+  return isAdvancing(previous.point, point, fix) ? appendPoint(previous, convertFixToPoint(fix)) : track;
+}
+
 /** Includes the pending points when the last fix is more than half of `MIN_DRIFT_RADIUS_M` away. */
-export function finishDriftFilter({ track, reversal, lastFix }: DriftFilterState): Track {
-  if (!track || !reversal || !lastFix) return track;
+export function finishDriftFilter({ track, baseTrack, reversal, lastFix }: DriftFilterState): Track {
+  if (!track || !lastFix) return track;
+  if (!reversal) return extendLastEdge(track, lastFix, baseTrack);
   const { pendingTrack, isStandstill, meanPosition } = reversal;
   const distanceM = computeDistanceM(isStandstill ? meanPosition : track.point, lastFix);
   return distanceM > MIN_DRIFT_RADIUS_M / 2 ? pendingTrack : track;
