@@ -49,7 +49,7 @@ export function TextButton({
   return (
     <Touchable style={styles.content} {...touchableProps}>
       {icon && <AppIcon name={icon} size={18} tone={tone} />}
-      <AppText variant="strong" tone={tone}>
+      <AppText variant="strong" tone={tone} style={styles.textLabel}>
         {label}
       </AppText>
     </Touchable>
@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
   },
   filled: { minHeight: SIZES.button, paddingHorizontal: SPACING.md, backgroundColor: COLORS.primary },
+  textLabel: { flexShrink: 1, textAlign: 'center' },
   secondary: { backgroundColor: COLORS.dividerOnDark },
   large: { minHeight: SIZES.largeButton },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },

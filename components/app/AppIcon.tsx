@@ -10,7 +10,6 @@ const TOOL_GLYPHS = {
   distance: 'vector-polyline',
   marker: 'map-marker-outline',
   editPoints: 'vector-polyline-edit',
-  deletePoint: 'vector-point-minus',
   gpsPoint: 'crosshairs-gps',
   gpsOff: 'crosshairs-off',
   crosshairs: 'crosshairs',

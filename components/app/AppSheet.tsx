@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useHardwareBack } from '@/src/hooks/useHardwareBack';
 import { useIsCompact } from '@/src/hooks/useIsCompact';
@@ -17,6 +17,9 @@ import { AppText } from './AppText';
 import { DarkSurface } from './palette';
 
 const HANDLE_HEIGHT = 24;
+
+/** The header and enough of the map to recognize a shape. */
+const MIN_MAP_SPACE = 190;
 
 type AppSheetProps = PropsWithChildren<{
   title: string;
@@ -52,6 +55,7 @@ export function AppSheet({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const gap = useIsCompact() ? SPACING.sm : SPACING.md;
+  const maxHeight = useSafeAreaFrame().height - insets.top - (isMapVisible ? MIN_MAP_SPACE : SPACING.sm);
   const [height, setHeight] = useState(0);
   useSnackbarClearance(height);
   useHardwareBack(onClose);
@@ -76,26 +80,30 @@ export function AppSheet({
             enablePanDownToClose={!isSwipeDisabled}
             enableContentPanningGesture={false}
             topInset={insets.top + SPACING.sm}
+            maxDynamicContentSize={maxHeight}
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
             onClose={onClose}
           >
-            <BottomSheetScrollView {...FORM_KEYBOARD_OPTIONS}>
-              <DarkSurface
-                style={[styles.content, { gap, paddingBottom: insets.bottom + SPACING.lg }]}
-                onLayout={({ nativeEvent: { layout } }) => {
-                  setHeight(layout.height + HANDLE_HEIGHT);
-                  onHeightChange?.(layout.height + HANDLE_HEIGHT);
-                }}
-              >
-                {!isMapVisible && (
-                  <AppText role="heading" variant="title" numberOfLines={2}>
-                    {title}
-                  </AppText>
-                )}
-                {children}
-              </DarkSurface>
-            </BottomSheetScrollView>
+            <Portal.Host>
+              <BottomSheetScrollView {...FORM_KEYBOARD_OPTIONS}>
+                <DarkSurface
+                  style={[styles.content, { gap, paddingBottom: insets.bottom + SPACING.lg }]}
+                  onLayout={({ nativeEvent: { layout } }) => {
+                    const sheetHeight = Math.min(maxHeight, layout.height + HANDLE_HEIGHT);
+                    setHeight(sheetHeight);
+                    onHeightChange?.(sheetHeight);
+                  }}
+                >
+                  {!isMapVisible && (
+                    <AppText role="heading" variant="title" numberOfLines={2}>
+                      {title}
+                    </AppText>
+                  )}
+                  {children}
+                </DarkSurface>
+              </BottomSheetScrollView>
+            </Portal.Host>
           </BottomSheet>
         </View>
       </View>

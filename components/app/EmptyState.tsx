@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { FORM_KEYBOARD_OPTIONS } from '@/src/keyboard/keyboardPolicy';
 import { commonStyles } from '@/src/styles/commonStyles';
 import { COLORS, RADII, SPACING } from '@/src/styles/tokens';
 
-import { AppButton, ButtonRow } from './AppButton';
+import { AppButton } from './AppButton';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 
@@ -17,10 +18,7 @@ type EmptyStateProps = {
 
 export function EmptyState({ icon, title, body, action }: EmptyStateProps): ReactElement {
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[commonStyles.centered, styles.container]}
-    >
+    <ScrollView {...FORM_KEYBOARD_OPTIONS} contentContainerStyle={[commonStyles.centered, styles.container]}>
       <View style={[commonStyles.centered, styles.disc]}>
         <AppIcon name={icon} size={40} color={COLORS.primary} />
       </View>
@@ -30,9 +28,9 @@ export function EmptyState({ icon, title, body, action }: EmptyStateProps): Reac
       <AppText tone="muted" style={[commonStyles.centeredText, styles.body]}>
         {body}
       </AppText>
-      <ButtonRow>
+      <View style={styles.action}>
         <AppButton {...action} />
-      </ButtonRow>
+      </View>
     </ScrollView>
   );
 }
@@ -46,5 +44,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.full,
     backgroundColor: COLORS.accentTint,
   },
+  action: { minWidth: 220 },
   body: { width: '100%', maxWidth: 320, marginBottom: SPACING.md },
 });

@@ -30,7 +30,11 @@ export function Notice({ icon, tone = 'warning', title, body, action }: NoticePr
           </AppText>
         )}
       </View>
-      {action && <TextButton {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <TextButton {...action} />
+        </View>
+      )}
     </DarkSurface>
   );
 }
@@ -44,5 +48,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADII.card,
   },
+  action: { maxWidth: '30%' },
   withAction: { paddingRight: SPACING.xs },
 });

@@ -1,6 +1,5 @@
 import { registerPhoneApp } from '@/registerPhoneApp';
 import { createNativeServices } from '@/services/native/createNativeServices';
-
 import { createFakeBilling } from '@/test/fakeBilling';
 
 const services = createNativeServices();

@@ -1,10 +1,9 @@
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
-import { parseArgs } from 'node:util';
-
 import { getErrorMessage } from '@/services/serviceErrors';
 import { MAX_NAME_LENGTH } from '@/src/constants/limits';
 import { truncateText } from '@/src/domain/measurements/textFields';
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
 
 import { parseWalkLog } from './parseWalkLog';
 import { replayWalk } from './replayWalk';

@@ -1,6 +1,5 @@
-import { parse } from 'csv-parse/sync';
-
 import type { Fix } from '@/src/types/recording';
+import { parse } from 'csv-parse/sync';
 
 const REQUIRED_COLUMNS = ['elapsedS', 'lat', 'lon', 'accuracyM'] as const;
 const COLUMNS = [...REQUIRED_COLUMNS, 'speedMps'] as const;

@@ -1,5 +1,3 @@
-import initSqlJs from 'sql.js';
-
 import { CommandError, describeFailure } from '@/services/commandErrors';
 import { createRuntime } from '@/services/createRuntime';
 import { DEFAULT_GROUP_ID } from '@/src/constants/groups';
@@ -11,6 +9,7 @@ import { translate } from '@/src/i18n/translate';
 import type { Measurement, ShapeValues } from '@/src/types/measurement';
 import type { Fix } from '@/src/types/recording';
 import { createStoreEntitlement } from '@/test/fakeBilling';
+import initSqlJs from 'sql.js';
 
 import { createFakeClock } from '../services/fakeClock';
 import { createFakePhone, type SharedFile } from '../services/fakePhone';

@@ -12,7 +12,7 @@ export const SIMULATED_SIGNALS = ['good', 'weak', 'none'] as const;
 /** It survives a kill, as the user's position does. */
 export type SimulatorState = {
   signal: (typeof SIMULATED_SIGNALS)[number];
-  /** Simulated seconds per real second while walking. */
+  /** Simulated seconds per real second while walking. Zero stops the clock altogether. */
   timeScale: number;
   isStandingStill: boolean;
   isSpikePending: boolean;

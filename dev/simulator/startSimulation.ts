@@ -23,7 +23,8 @@ export function startSimulation(
     const isWalking = (): boolean =>
       phone.isTaskRegistered && !simulator.isStandingStill && !hasFinishedLaps(simulator);
     let remainingMs =
-      Math.min(MAX_TICK_DURATION_MS, Date.now() - previousTickMs) * (isWalking() ? simulator.timeScale : 1);
+      Math.min(MAX_TICK_DURATION_MS, Date.now() - previousTickMs) *
+      Math.min(simulator.timeScale, isWalking() ? Infinity : 1);
     previousTickMs = Date.now();
     while (remainingMs >= timeUntilFixMs) {
       clock.advanceTime(timeUntilFixMs);

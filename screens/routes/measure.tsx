@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { AppHeader, BackButton } from '@/components/app/AppHeader';
 import { AppIcon } from '@/components/app/AppIcon';
@@ -14,20 +14,21 @@ import { useCommandRunner } from '@/screens/contexts/CommandRunnerContext';
 import { useRuntime } from '@/screens/contexts/RuntimeContext';
 import type { ScreenProps } from '@/src/hooks/useAppNavigation';
 import { useAppSelector } from '@/src/hooks/useAppSelector';
-import { useCloseScreenWhen } from '@/src/hooks/useCloseScreenWhen';
 import { useObservable } from '@/src/hooks/useObservable';
 import { translate } from '@/src/i18n/translate';
 import { selectMeasurements } from '@/src/store/selectors';
 
 /** The pending draft: Drawing mode, GPS Recording and the Save sheet, over one map. */
-export function MeasureScreen({ route }: ScreenProps<'Measure'>): ReactElement {
+export function MeasureScreen({ route, navigation }: ScreenProps<'Measure'>): ReactElement {
   const { drafts, recording } = useRuntime();
   const { runCommand } = useCommandRunner();
   const draft = useObservable(drafts.view);
   const measurements = useAppSelector(selectMeasurements);
   const [isSaving, setIsSaving] = useState(route.params.isSaving);
   useLeaveDraftGuard(draft);
-  useCloseScreenWhen(!draft);
+  useEffect(() => {
+    if (!draft) navigation.popTo('Tabs', { screen: 'Map' });
+  }, [draft, navigation]);
   if (!draft) return <Screen />;
 
   const { status, type } = draft;

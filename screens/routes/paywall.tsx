@@ -19,7 +19,7 @@ import type { ProductId } from '@/src/types/entitlement';
 
 const PLAN_ORDER: ProductId[] = ['annual', 'weekly'];
 
-export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
+export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): ReactElement {
   const { products, pendingRequest, failureMessage, reloadProducts, purchaseProduct, restorePurchases } =
     usePaywall();
   const [selectedId, setSelectedId] = useState<ProductId>();
@@ -49,6 +49,12 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
             onPress={() => setSelectedId(plan.id)}
           />
         ))}
+        {route.params.action === 'save' && (
+          <TextButton
+            label={translate('paywall.openLibrary')}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Library' })}
+          />
+        )}
       </ScrollPage>
       <BottomPanel style={[commonStyles.page, styles.footer]}>
         {failureMessage !== null && (

@@ -27,7 +27,7 @@ export function TabsScreen(): ReactElement {
         tabBarActiveTintColor: COLORS.accentOnDark,
         tabBarInactiveTintColor: COLORS.mutedOnDark,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: textStyles.label,
+        tabBarLabelStyle: [textStyles.label, { fontFamily: 'System' }],
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + bottom,
           backgroundColor: COLORS.chrome,

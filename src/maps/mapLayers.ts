@@ -14,7 +14,7 @@ export type MapLayer = { source: MapSourceId } & (
 );
 
 /** The `role` property selects the layers that draw a feature. */
-export type FeatureRole = 'area' | 'fill' | 'line' | 'dashedLine' | 'circle';
+export type FeatureRole = 'area' | 'fill' | 'line' | 'dashedLine' | 'halo' | 'marker' | 'circle';
 
 function createRoleFilter(...roles: FeatureRole[]): FilterSpecification {
   return ['match', ['get', 'role'], roles, true, false];
@@ -40,6 +40,13 @@ function createShapeLayers(source: MapSourceId, lineWidth: number, fillOpacity: 
       paint: { 'line-color': COLORS.ink, 'line-opacity': 0.5, 'line-width': lineWidth + 2 },
     },
     {
+      id: `${source}-dashed-line`,
+      source,
+      type: 'line',
+      filter: createRoleFilter('dashedLine'),
+      paint: { 'line-color': ['get', 'color'], 'line-width': 2.5, 'line-dasharray': [2, 2] },
+    },
+    {
       id: `${source}-line`,
       source,
       type: 'line',
@@ -48,11 +55,23 @@ function createShapeLayers(source: MapSourceId, lineWidth: number, fillOpacity: 
       paint: { 'line-color': ['get', 'color'], 'line-width': lineWidth },
     },
     {
-      id: `${source}-dashed-line`,
+      id: `${source}-halo`,
       source,
-      type: 'line',
-      filter: createRoleFilter('dashedLine'),
-      paint: { 'line-color': ['get', 'color'], 'line-width': 2.5, 'line-dasharray': [2, 2] },
+      type: 'circle',
+      filter: createRoleFilter('halo'),
+      paint: { 'circle-color': ['get', 'color'], 'circle-opacity': 0.3, 'circle-radius': 18 },
+    },
+    {
+      id: `${source}-marker`,
+      source,
+      type: 'circle',
+      filter: createRoleFilter('marker'),
+      paint: {
+        'circle-color': COLORS.white,
+        'circle-radius': 3.5,
+        'circle-stroke-color': ['get', 'color'],
+        'circle-stroke-width': 5.5,
+      },
     },
     {
       id: `${source}-circle`,
@@ -70,7 +89,7 @@ function createShapeLayers(source: MapSourceId, lineWidth: number, fillOpacity: 
 }
 
 /** Features supply `text`, `anchor` and `priority`. A label that collides with a lower priority hides. */
-function createLabelLayer(source: MapSourceId, textSize: number): MapLayer {
+function createLabelLayer(source: MapSourceId): MapLayer {
   return {
     id: `${source}-text`,
     source,
@@ -78,7 +97,8 @@ function createLabelLayer(source: MapSourceId, textSize: number): MapLayer {
     layout: {
       'text-field': ['get', 'text'],
       'text-font': ['Roboto Bold', 'Arial Unicode MS Bold'],
-      'text-size': textSize,
+      'text-size': 13,
+      'text-max-width': 14,
       'text-anchor': ['get', 'anchor'],
       'text-radial-offset': 0.9,
       'symbol-sort-key': ['get', 'priority'],
@@ -90,8 +110,8 @@ function createLabelLayer(source: MapSourceId, textSize: number): MapLayer {
 /** The one layer list of both maps, from bottom to top. */
 export const MAP_LAYERS: MapLayer[] = [
   ...createShapeLayers('saved', 2.5, 0.35),
-  createLabelLayer('savedLabels', 13),
   ...createShapeLayers('active', 3.5, 0.28),
-  createLabelLayer('activeLabels', 13),
+  createLabelLayer('savedLabels'),
+  createLabelLayer('activeLabels'),
   ...createShapeLayers('location', 1, 0.2),
 ];

@@ -65,7 +65,7 @@ export function DrawingMode({
     useMemo(
       () =>
         joinFeatureSets([
-          buildOutlineFeatures(shape, formatter),
+          buildOutlineFeatures(shape, formatter, { isFilled: !defect }),
           handleFeatures,
           buildCrossingFeatures(defect),
         ]),

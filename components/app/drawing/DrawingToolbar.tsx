@@ -64,7 +64,7 @@ export function DrawingToolbar({
           <ToolbarButton
             key="delete"
             label={translate('drawing.deletePoint')}
-            icon="deletePoint"
+            icon="remove-circle-outline"
             onPress={() => dispatchAction({ type: 'delete', address: selectedAddress })}
           />
           <ToolbarButton

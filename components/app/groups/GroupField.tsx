@@ -20,11 +20,7 @@ export function GroupField({
   onPress,
 }: GroupFieldProps): ReactElement {
   return (
-    <Touchable
-      aria-label={translate('saving.groupField', { name: group.name })}
-      style={[commonStyles.row, style]}
-      onPress={onPress}
-    >
+    <Touchable style={[commonStyles.row, style]} onPress={onPress}>
       <View style={commonStyles.fill}>
         <AppText variant="overline" tone="muted">
           {translate('saving.group')}

@@ -8,8 +8,9 @@ import { useAppSelector } from '@/src/hooks/useAppSelector';
 import { translate } from '@/src/i18n/translate';
 import type { Group } from '@/src/types/measurement';
 
-import { AppButton, ButtonRow } from '../AppButton';
+import { AppButton } from '../AppButton';
 import { FormSheet, type FormControls } from '../FormSheet';
+import { SheetFooter } from '../SheetFooter';
 import { describeTextError, TextField } from '../TextField';
 import { ColorField } from './ColorField';
 
@@ -53,10 +54,10 @@ function GroupForm({ group, onSaved, onEdit, onCancel }: GroupFormProps & FormCo
         onChangeText={(name) => handleChange({ name })}
       />
       <ColorField value={fields.colorHex} onChange={(colorHex) => handleChange({ colorHex })} />
-      <ButtonRow>
+      <SheetFooter>
         <AppButton isSecondary label={translate('common.cancel')} onPress={onCancel} />
         <AppButton label={translate('common.save')} icon="checkmark" onPress={handleSubmit} />
-      </ButtonRow>
+      </SheetFooter>
     </>
   );
 }

@@ -4,9 +4,10 @@ import { PRESET_COLORS } from '@/src/constants/groups';
 import { parseColorHex } from '@/src/domain/measurements/groups';
 import { translate } from '@/src/i18n/translate';
 
-import { AppButton, ButtonRow } from '../AppButton';
+import { AppButton } from '../AppButton';
 import { AppSheet } from '../AppSheet';
 import { ColorField } from '../groups/ColorField';
+import { SheetFooter } from '../SheetFooter';
 
 /** `onSelect` receives null for the group's color. */
 type ColorFormProps = { onSelect: (colorHex: string | null) => void };
@@ -16,14 +17,14 @@ function ColorForm({ onSelect }: ColorFormProps): ReactElement {
   return (
     <>
       <ColorField value={color} onChange={setColor} />
-      <ButtonRow>
+      <SheetFooter>
         <AppButton isSecondary label={translate('library.useGroupColor')} onPress={() => onSelect(null)} />
         <AppButton
           label={translate('library.applyColor')}
           disabled={!parseColorHex(color)}
           onPress={() => onSelect(color)}
         />
-      </ButtonRow>
+      </SheetFooter>
     </>
   );
 }

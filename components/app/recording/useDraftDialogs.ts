@@ -1,4 +1,4 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 
 import { useCommandRunner } from '@/screens/contexts/CommandRunnerContext';
 import { useFeedback } from '@/screens/contexts/FeedbackContext';
@@ -34,7 +34,8 @@ export function useLeaveDraftGuard(draft: DraftView | null): void {
   const navigation = useAppNavigation();
   const confirmDiscardDraft = useConfirmDiscardDraft();
 
-  usePreventRemove(hasUnsavedWork(draft), ({ data }) =>
+  // The Paywall can close this screen from above, and has already said that the draft is kept.
+  usePreventRemove(useIsFocused() && hasUnsavedWork(draft), ({ data }) =>
     showDialog({
       title: translate('drawing.leaveTitle'),
       body: translate(draft?.status === 'recording' ? 'drawing.leaveRecordingBody' : 'drawing.leaveBody'),

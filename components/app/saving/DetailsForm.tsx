@@ -5,7 +5,8 @@ import { translate } from '@/src/i18n/translate';
 import type { MeasurementType } from '@/src/types/geometry';
 import type { MeasurementDetails } from '@/src/types/measurement';
 
-import { AppButton, ButtonRow } from '../AppButton';
+import { AppButton } from '../AppButton';
+import { SheetFooter } from '../SheetFooter';
 import { describeTextError, TextField } from '../TextField';
 
 export type DetailsText = Pick<MeasurementDetails, 'name' | 'description'>;
@@ -64,10 +65,10 @@ export function DetailsForm({
         error={describeTextError('description', text.description, isSubmitted)}
         onChangeText={(description) => handleChange({ ...text, description })}
       />
-      <ButtonRow>
+      <SheetFooter>
         <AppButton isSecondary {...secondaryAction} />
         <AppButton label={translate('common.save')} icon="checkmark" onPress={handleSubmit} />
-      </ButtonRow>
+      </SheetFooter>
     </>
   );
 }

@@ -52,7 +52,7 @@ export function SaveMode({ draft, onClose }: { draft: DraftView; onClose: () => 
     useMemo(
       () =>
         joinFeatureSets([
-          buildOutlineFeatures(shape, formatter, { isWalk }),
+          buildOutlineFeatures(shape, formatter, { isWalk, isFilled: !defect }),
           buildRepairFeatures(appliedRepair),
           buildCrossingFeatures(defect),
         ]),

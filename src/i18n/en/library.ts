@@ -35,7 +35,7 @@ export const library = {
   recolored: 'Changed the color of %{subject}',
   quotedName: '“%{name}”',
   deleteTitle: 'Delete %{subject}?',
-  deleteBody: 'Notes go too. Photos stay in your photo library.',
+  deleteBody: 'Notes are deleted too. Photos stay in your photo library.',
   deleted: 'Deleted %{subject}',
 };
 
@@ -92,9 +92,6 @@ export const groups = {
   color: 'Color',
   customColor: 'Custom color',
   colorCode: 'Color code',
-  hue: 'Hue',
-  saturation: 'Intensity',
-  brightness: 'Brightness',
   presets: {
     blue: 'Blue',
     red: 'Red',

@@ -176,7 +176,6 @@ export const saving = {
   name: 'Name',
   namePlaceholders: { area: 'Such as North field', distance: 'Such as New fence', marker: 'Such as Well' },
   group: 'Group',
-  groupField: 'Group: %{name}',
   description: 'Description',
   descriptionPlaceholder: 'Crop, owner, anything worth noting',
   keepDrawing: 'Keep drawing',

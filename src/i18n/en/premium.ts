@@ -7,7 +7,7 @@ export const paywall = {
     groups: 'Sort your land into groups',
     upgrade: 'Get more from every walk',
   },
-  draftIsSafe: 'Your work is safe. It stays on the map as a draft.',
+  draftIsSafe: 'Your draft is safe and stays on the map.',
   recordsAreSafe: 'What you have saved stays yours on any plan.',
   benefits: {
     save: 'Unlimited measurements',
@@ -16,6 +16,7 @@ export const paywall = {
     batch: 'Move, recolor and export in batches',
   },
   plans: 'Plans',
+  openLibrary: 'Make room in the Library instead',
   products: { weekly: 'Weekly', annual: 'Annual' },
   terms: { weekly: 'Billed weekly', annual: 'Billed once a year' },
   trialTerms: {
@@ -43,7 +44,7 @@ export const tools = {
   },
   hints: {
     copy: 'Drag the handle to place the copy, or leave it on the original.',
-    move: 'Or tap where it should go. Its size on the ground stays the same.',
+    move: 'Drag the handle or tap the map. The size on the ground stays the same.',
     trim: 'Its overlap is removed from this area. The other area stays as it is.',
     split: 'Tap outside on one side, then on the other. More taps bend the line.',
     merge: 'They must overlap or share an edge. Tap one again to leave it out.',

@@ -4,7 +4,7 @@ import { createLocalProjection } from '@/src/domain/geometry/createLocalProjecti
 import { COLORS } from '@/src/styles/tokens';
 import type { ValidFix } from '@/src/types/recording';
 
-import { createCircleFeature, createPolygonFeature } from './features';
+import { createCircleFeature, createPointFeature, createPolygonFeature } from './features';
 
 const CIRCLE_VERTEX_COUNT = 36;
 const MAX_CIRCLE_RADIUS_M = 100_000;
@@ -18,5 +18,9 @@ export function buildLocationFeatures(fix: ValidFix, isCurrent: boolean): Featur
     return unproject([radiusM * Math.cos(angle), radiusM * Math.sin(angle)]);
   });
   const color = isCurrent ? COLORS.accent : COLORS.mutedOnDark;
-  return [createPolygonFeature('fill', [circle], color), createCircleFeature(fix, color)];
+  return [
+    createPolygonFeature('fill', [circle], color),
+    createPointFeature('halo', fix, color),
+    createCircleFeature(fix, color),
+  ];
 }

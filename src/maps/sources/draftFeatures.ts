@@ -13,6 +13,7 @@ import {
   createLabelFeature,
   createLineFeature,
   createPolygonFeature,
+  createShapeFeature,
   joinFeatureSets,
   NO_FEATURES,
 } from './features';
@@ -36,18 +37,26 @@ function buildPathFeatures(path: Point[], color: string): FeatureSet['shapes'] {
   return features;
 }
 
-/** A shape with any number of points. `isWalk` draws the closing edge dashed, because nobody walked it. */
+type OutlineOptions = {
+  color?: string;
+  /** Draws the closing edge dashed, because nobody walked it. */
+  isWalk?: boolean;
+  /** A map fills a ring that crosses itself wrongly. */
+  isFilled?: boolean;
+};
+
+/** A shape with any number of points. */
 export function buildOutlineFeatures(
   shape: Shape,
   formatter: Formatter,
-  { color = COLORS.draft, isWalk = false }: { color?: string; isWalk?: boolean } = {},
+  { color = COLORS.draft, isWalk = false, isFilled = true }: OutlineOptions = {},
 ): FeatureSet {
   const { points } = shape;
   const isClosed = shape.type === 'area' && points.length >= 3;
   const paths = isClosed && !isWalk ? listRings(shape).map((ring) => ring.concat(ring[0])) : [points];
   const shapes = paths.flatMap((path) => buildPathFeatures(path, color));
-  if (isClosed) shapes.push(createPolygonFeature('fill', listRings(shape), color));
-  if (points.length === 1) shapes.push(createCircleFeature(points[0], color));
+  if (isClosed && isFilled) shapes.push(createPolygonFeature('fill', listRings(shape), color));
+  if (points.length === 1) shapes.push(createShapeFeature({ ...shape, type: 'marker' }, color));
   if (isClosed && isWalk)
     shapes.push(createLineFeature('dashedLine', [points[points.length - 1], points[0]], COLORS.white));
   const labels = findGaps(shape).map(({ start, end, lengthM }) =>

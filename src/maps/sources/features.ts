@@ -44,6 +44,14 @@ export function createLineFeature(role: 'line' | 'dashedLine', points: Coordinat
   return createFeature({ type: 'LineString', coordinates: convertToPositions(points) }, { role, color });
 }
 
+export function createPointFeature(
+  role: 'halo' | 'marker',
+  { lat, lon }: Coordinate,
+  color: string,
+): Feature {
+  return createFeature({ type: 'Point', coordinates: [lon, lat] }, { role, color });
+}
+
 export function createCircleFeature(
   { lat, lon }: Coordinate,
   color: string,
@@ -71,7 +79,7 @@ export function createShapeFeature(shape: Shape, color: string): Feature {
   if (shape.type === 'area') return createPolygonFeature('area', listRings(shape), color);
   return shape.type === 'distance'
     ? createLineFeature('line', shape.points, color)
-    : createCircleFeature(shape.points[0], color);
+    : createPointFeature('marker', shape.points[0], color);
 }
 
 export function joinFeatureSets(featureSets: FeatureSet[]): FeatureSet {

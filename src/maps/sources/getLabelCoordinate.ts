@@ -1,6 +1,11 @@
 import polylabel from 'polylabel';
 
-import { computePlanarDistance, interpolatePosition } from '@/src/domain/geometry/planar';
+import {
+  computePlanarDistance,
+  interpolatePosition,
+  isInsideRing,
+  projectOntoSegment,
+} from '@/src/domain/geometry/planar';
 import { memoizeByReference } from '@/src/domain/memoizeByReference';
 import type { Coordinate, Shape, Vector } from '@/src/types/geometry';
 
@@ -20,6 +25,24 @@ function sampleRing(ring: Coordinate[]): Coordinate[] {
   return Array.from({ length: MAX_SAMPLE_COUNT }, (_, index) => ring[Math.round(index * step)]);
 }
 
+/** The frame's center when it is well clear of the boundary, as in most fields; otherwise the clearest position. */
+function findAreaMiddle(rings: Vector[][]): Vector {
+  const center: Vector = [FRAME_SIZE.width / 2, FRAME_SIZE.height / 2];
+  const halfExtents = [0, 1].map((axis) =>
+    Math.max(...rings[0].map((vertex) => vertex[axis] - center[axis])),
+  );
+  const minClearance = Math.min(...halfExtents) / 2;
+  const isCenterClear = rings.every(
+    (ring, ringIndex) =>
+      isInsideRing(center, ring) === (ringIndex === 0) &&
+      ring.every(
+        (start, index) =>
+          projectOntoSegment(center, start, ring[(index + 1) % ring.length]).distance >= minClearance,
+      ),
+  );
+  return isCenterClear ? center : polylabel(rings, PRECISION_PX);
+}
+
 function findPathMiddle(path: Vector[]): Vector {
   const lengths = path.slice(1).map((end, index) => computePlanarDistance(path[index], end));
   let remainingLength = lengths.reduce((total, length) => total + length) / 2;
@@ -34,6 +57,6 @@ export const getLabelCoordinate = memoizeByReference((shape: Shape): Coordinate 
   const camera = fitCamera(shape.points, FRAME_SIZE, NO_INSETS);
   const { project, unproject } = createScreenProjection({ camera, size: FRAME_SIZE });
   const rings = listRings(shape).map((ring) => sampleRing(ring).map(project));
-  const [x, y] = shape.type === 'area' ? polylabel(rings, PRECISION_PX) : findPathMiddle(rings[0]);
+  const [x, y] = shape.type === 'area' ? findAreaMiddle(rings) : findPathMiddle(rings[0]);
   return unproject([x, y]);
 });
