@@ -9,8 +9,12 @@ export function getDatasetPath(...segments) {
   return path.resolve(dataDirectory, ...segments);
 }
 
+export function listDatasetFiles(directoryName) {
+  return readdirSync(getDatasetPath(directoryName));
+}
+
 export function listParcelFiles() {
-  return readdirSync(getDatasetPath('parcels')).filter((fileName) => fileName.endsWith('.geojson'));
+  return listDatasetFiles('parcels').filter((fileName) => fileName.endsWith('.geojson'));
 }
 
 /** Converts the closed rings of a GeoJSON polygon to an area shape. */
