@@ -1,7 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
-const PORT = Number(process.env.TEST_PORT ?? 8181);
+const IS_RELEASE_BUILD = process.env.TEST_BUILD === 'release';
+const PORT = Number(process.env.TEST_PORT ?? (IS_RELEASE_BUILD ? 8182 : 8181));
 const BASE_URL = `http://localhost:${PORT}`;
 const BROWSER_COMMANDS = [
   'chromium',
@@ -48,6 +49,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'test/browser' },
+    { name: 'timings', testDir: 'test/timings', workers: 1, timeout: 600_000 },
     ...SCREEN_SIZES.map((viewport) => ({
       name: `screenshots-${viewport.width}`,
       testDir: 'test/screenshots',
@@ -55,7 +57,7 @@ export default defineConfig({
     })),
   ],
   webServer: {
-    command: `npm run dev -- --port ${PORT}`,
+    command: `npm run dev -- --port ${PORT}${IS_RELEASE_BUILD ? ' --no-dev' : ''}`,
     url: BASE_URL,
     // Turns file watching off, so that an edit does not reload a page under test.
     env: { CI: 'true' },

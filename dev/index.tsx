@@ -1,5 +1,3 @@
-import './controls/devPage.css';
-
 import { App } from '@/App';
 import { FIELD_ZOOM } from '@/src/constants/map';
 import { registerRootComponent } from 'expo';

@@ -1,5 +1,3 @@
-import 'maplibre-gl/dist/maplibre-gl.css';
-
 import type { MapViewProps } from '@/components/map/mapViewContract';
 import { MAP_SOURCE_IDS } from '@/src/types/map';
 import {

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { createPoint } from '@/test/support/geodesy';
 
-const DRAG_STEP_COUNT = 8;
+export const DRAG_STEP_COUNT = 8;
 
 /** Real touches on the map. An offset is meters east and north of the test origin. */
 export class MapDriver {

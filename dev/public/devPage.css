@@ -1,3 +1,19 @@
+html,
+body,
+#root {
+  display: flex;
+  width: 100%;
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+.dev-loading {
+  margin: auto;
+  font:
+    16px system-ui,
+    sans-serif;
+}
+
 /* A narrow window is the phone. A wide one frames the app and shows the controls beside it. */
 .dev-page,
 .dev-phone {
