@@ -2,7 +2,7 @@ import Flatbush from 'flatbush';
 
 import type { Vector } from '@/src/types/geometry';
 
-import { computeCrossProduct, interpolatePosition, projectOntoSegment } from './planar';
+import { intersectSegments, projectOntoSegment } from './planar';
 
 /** Edge `edgeIndex` runs from that vertex to the next; the last edge closes the ring. */
 export type RingEdge = { ringIndex: number; edgeIndex: number; start: Vector; end: Vector };
@@ -67,26 +67,15 @@ function findContact(first: RingEdge, second: RingEdge): Vector | undefined {
   return findEndpointOnEdge(first, second) ?? findEndpointOnEdge(second, first);
 }
 
-function findInteriorIntersection(first: RingEdge, second: RingEdge): Vector | undefined {
-  const startSide = computeCrossProduct(second.start, second.end, first.start);
-  const endSide = computeCrossProduct(second.start, second.end, first.end);
-  const isIntersecting =
-    startSide * endSide < 0 &&
-    computeCrossProduct(first.start, first.end, second.start) *
-      computeCrossProduct(first.start, first.end, second.end) <
-      0;
-  return isIntersecting
-    ? interpolatePosition(first.start, first.end, startSide / (startSide - endSide))
-    : undefined;
-}
-
 function findCrossingPosition(first: RingEdge, second: RingEdge, edgeCount: number): Vector | undefined {
   if (first.ringIndex !== second.ringIndex) {
-    return findContact(first, second) ? undefined : findInteriorIntersection(first, second);
+    return findContact(first, second)
+      ? undefined
+      : intersectSegments(first.start, first.end, second.start, second.end);
   }
   const indexDifference = second.edgeIndex - first.edgeIndex;
   if (indexDifference === 1 || indexDifference === edgeCount - 1) return undefined;
-  return findInteriorIntersection(first, second) ?? findContact(first, second);
+  return intersectSegments(first.start, first.end, second.start, second.end) ?? findContact(first, second);
 }
 
 /**

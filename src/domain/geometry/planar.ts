@@ -13,6 +13,21 @@ export function interpolatePosition(start: Vector, end: Vector, fraction: number
   return [start[0] + (end[0] - start[0]) * fraction, start[1] + (end[1] - start[1]) * fraction];
 }
 
+/** Where two segments cross; undefined when they are disjoint or only touch. */
+export function intersectSegments(
+  start: Vector,
+  end: Vector,
+  otherStart: Vector,
+  otherEnd: Vector,
+): Vector | undefined {
+  const startSide = computeCrossProduct(otherStart, otherEnd, start);
+  const endSide = computeCrossProduct(otherStart, otherEnd, end);
+  const isCrossing =
+    startSide * endSide < 0 &&
+    computeCrossProduct(start, end, otherStart) * computeCrossProduct(start, end, otherEnd) < 0;
+  return isCrossing ? interpolatePosition(start, end, startSide / (startSide - endSide)) : undefined;
+}
+
 /** The position on a segment nearest to `position`, as a fraction of the segment, and the distance to it. */
 export function projectOntoSegment(
   position: Vector,

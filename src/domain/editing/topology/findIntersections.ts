@@ -1,4 +1,4 @@
-import { computeCrossProduct, interpolatePosition } from '@/src/domain/geometry/planar';
+import { computeCrossProduct, intersectSegments } from '@/src/domain/geometry/planar';
 
 import { appendToMultimap } from './appendToMultimap';
 import {
@@ -21,22 +21,26 @@ export function isStraddlingLine(segment: Segment, line: Segment): boolean {
   return computeSide(segment.start, line) * computeSide(segment.end, line) < 0;
 }
 
-export function areSegmentsCrossing(first: Segment, second: Segment): boolean {
-  return isStraddlingLine(first, second) && isStraddlingLine(second, first);
+function createIntersection(first: Segment, second: Segment): Vertex | undefined {
+  const position = intersectSegments(
+    first.start.position,
+    first.end.position,
+    second.start.position,
+    second.end.position,
+  );
+  return position && { position, point: null };
 }
 
-function createIntersection({ start, end }: Segment, line: Segment): Vertex {
-  const startSide = computeSide(start, line);
-  const fraction = startSide / (startSide - computeSide(end, line));
-  return { position: interpolatePosition(start.position, end.position, fraction), point: null };
+export function areSegmentsCrossing(first: Segment, second: Segment): boolean {
+  return createIntersection(first, second) !== undefined;
 }
 
 /** Finds where an edge of one list crosses an edge of the other. Both edges receive the same vertex. */
 export function findIntersections(firstEdges: Edge[], secondEdges: Edge[]): Insertions {
   const insertions: Insertions = new Map();
   for (const pair of findNearbyPairs(firstEdges, secondEdges, 0)) {
-    if (!areSegmentsCrossing(pair[0], pair[1])) continue;
     const intersection = createIntersection(pair[0], pair[1]);
+    if (!intersection) continue;
     const vertex =
       pair
         .flatMap((edge) => [edge.start, edge.end, ...(insertions.get(edge) ?? [])])
