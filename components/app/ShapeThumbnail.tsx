@@ -9,7 +9,8 @@ import type { Shape } from '@/src/types/geometry';
 
 const SIZE = 48;
 const OUTLINE_SIZE = 32;
-const VIEW_BOX = `${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`;
+const MARGIN = (SIZE - OUTLINE_SIZE) / 2;
+const VIEW_BOX = `${-MARGIN} ${-MARGIN} ${SIZE} ${SIZE}`;
 
 /** A color with less contrast against the pale tile gets a dark tile. */
 const MIN_CONTRAST_RATIO = 1.7;
@@ -26,7 +27,14 @@ export const ShapeThumbnail = memo(function ShapeThumbnail({
     <View aria-hidden style={[styles.tile, isPale && styles.darkTile]}>
       <Svg width={SIZE} height={SIZE} viewBox={VIEW_BOX}>
         {shape.points.length < 2 ? (
-          <Circle r={7} fill={colorHex} />
+          <Circle
+            cx={OUTLINE_SIZE / 2}
+            cy={OUTLINE_SIZE / 2}
+            r={6}
+            fill={COLORS.white}
+            stroke={colorHex}
+            strokeWidth={5}
+          />
         ) : (
           <Path
             d={buildOutlinePath(shape, OUTLINE_SIZE)}

@@ -35,7 +35,7 @@ export const MapCanvas = memo(function MapCanvas({
   const [imageryStatus, setImageryStatus] = useState<ImageryStatus>('loading');
   const mapStyle = useAppSelector((state) => state.settings.mapStyle);
   const initialCamera = useInitialCamera(isCameraStored);
-  const sources = useMapSources(measurements);
+  const sources = useMapSources(measurements, initialCamera);
   const bottomInset = useMapState('bottomInset');
   useEffect(() => location.retainWatcher(), [location]);
   useFollowLocation();

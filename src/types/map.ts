@@ -3,10 +3,10 @@ import type { Feature, FeatureCollection } from 'geojson';
 import type { Camera } from './settings';
 
 /**
- * `saved` is the library, `active` is the shape being drawn, walked or previewed, and `location` is the
+ * In drawing order. `saved` is the library, `active` is the shape being drawn, walked or previewed, and `location` is the
  * user's position. Text has its own sources because it needs glyphs, which a map can lack offline.
  */
-export const MAP_SOURCE_IDS = ['saved', 'savedLabels', 'active', 'activeLabels', 'location'] as const;
+export const MAP_SOURCE_IDS = ['saved', 'active', 'savedLabels', 'activeLabels', 'location'] as const;
 
 export type MapSourceId = (typeof MAP_SOURCE_IDS)[number];
 export type MapSources = Record<MapSourceId, FeatureCollection>;

@@ -14,6 +14,9 @@ import { AppSheet } from '../AppSheet';
 import { AppText } from '../AppText';
 import { OptionRow } from '../OptionRow';
 
+/** Rendering after every write would take as long as the export itself. */
+const PROGRESS_STEP_COUNT = 8;
+
 const FORMAT_OPTIONS = [
   { format: 'kml', icon: 'earth' },
   { format: 'geojson', icon: 'code-slash' },
@@ -35,7 +38,7 @@ export function ExportSheet({
     await exportMeasurements(
       measurements.map(({ id }) => id),
       format,
-      setProgress,
+      (fraction) => setProgress(Math.floor(fraction * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT),
     ).finally(() => setProgress(null));
     onClose();
   }

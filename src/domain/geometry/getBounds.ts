@@ -19,3 +19,15 @@ export const getBounds = memoizeByReference((points: readonly Coordinate[]): Bou
   }
   return bounds;
 });
+
+export function isNearBounds(
+  { west, south, east, north }: Bounds,
+  { lat, lon }: Coordinate,
+  marginDegrees: number,
+): boolean {
+  return (
+    lat >= south - marginDegrees &&
+    lat <= north + marginDegrees &&
+    Math.abs(wrapLongitude(lon - (west + east) / 2)) <= (east - west) / 2 + marginDegrees
+  );
+}

@@ -1,32 +1,15 @@
-import { getBounds } from '@/src/domain/geometry/getBounds';
-import { RADIANS_PER_DEGREE, wrapLongitude } from '@/src/domain/geometry/wgs84';
 import type { Shape } from '@/src/types/geometry';
 
-import { listRings } from './edges';
+import { projectIntoFrame } from './projectIntoFrame';
 
-/** A vertex closer than this to the previous one is invisible in a thumbnail. */
-const MIN_STEP_PX = 0.75;
+const TOLERANCE_PX = 0.6;
 
-/** SVG path data for an area or a distance, centered on the origin and `sizePx` across. */
+/** SVG path data for an area or a distance, fitted into a square of `sizePx`. */
 export function buildOutlinePath(shape: Shape, sizePx: number): string {
-  const { west, south, east, north } = getBounds(shape.points);
-  const center = { lat: (south + north) / 2, lon: (west + east) / 2 };
-  const longitudeScale = Math.cos(center.lat * RADIANS_PER_DEGREE);
-  const scale = sizePx / (Math.max((east - west) * longitudeScale, north - south) || 1);
-  return listRings(shape)
-    .map((ring) => {
-      const positions: string[] = [];
-      let lastX = Infinity;
-      let lastY = Infinity;
-      for (const { lat, lon } of ring) {
-        const x = wrapLongitude(lon - center.lon) * longitudeScale * scale;
-        const y = (center.lat - lat) * scale;
-        if (Math.abs(x - lastX) + Math.abs(y - lastY) < MIN_STEP_PX) continue;
-        positions.push(`${x.toFixed(1)} ${y.toFixed(1)}`);
-        lastX = x;
-        lastY = y;
-      }
-      return `M${positions.join('L')}${shape.type === 'area' ? 'Z' : ''}`;
-    })
+  const closingCommand = shape.type === 'area' ? 'Z' : '';
+  return projectIntoFrame(shape, sizePx, TOLERANCE_PX)
+    .rings.map(
+      (ring) => `M${ring.map(([x, y]) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}${closingCommand}`,
+    )
     .join('');
 }

@@ -1,6 +1,5 @@
-import { getBounds } from '@/src/domain/geometry/getBounds';
+import { getBounds, isNearBounds } from '@/src/domain/geometry/getBounds';
 import { computePlanarDistance, isInsideRing, projectOntoSegment } from '@/src/domain/geometry/planar';
-import { wrapLongitude } from '@/src/domain/geometry/wgs84';
 import { compareSizes } from '@/src/domain/measurements/sortMeasurements';
 import type { Coordinate, Shape } from '@/src/types/geometry';
 import type { Measurement } from '@/src/types/measurement';
@@ -23,18 +22,11 @@ function createProbe(coordinate: Coordinate, zoom: number): ScreenProjection {
 /** A cheap superset of the shapes within the largest hit radius. */
 function filterNearbyShapes<Value extends Shape>(
   shapes: Value[],
-  { lat, lon }: Coordinate,
+  coordinate: Coordinate,
   zoom: number,
 ): Value[] {
   const marginDegrees = MARKER_HIT_RADIUS_PX / computePixelsPerDegree(zoom);
-  return shapes.filter((shape) => {
-    const { west, south, east, north } = getBounds(shape.points);
-    return (
-      lat >= south - marginDegrees &&
-      lat <= north + marginDegrees &&
-      Math.abs(wrapLongitude(lon - (west + east) / 2)) <= (east - west) / 2 + marginDegrees
-    );
-  });
+  return shapes.filter((shape) => isNearBounds(getBounds(shape.points), coordinate, marginDegrees));
 }
 
 type Hit<Value> = { shape: Value; coordinate: Coordinate; distance: number };
