@@ -5,7 +5,7 @@ import type { Unsubscribe } from '@/src/types/services';
 
 import { useRequiredContext } from './useRequiredContext';
 
-export type DialogAction = { label: string; isDestructive?: boolean; onPress: () => void };
+type DialogAction = { label: string; isDestructive?: boolean; onPress: () => void };
 
 /** Every dialog also has a button that only closes it, labeled `cancelLabel` or Cancel. */
 export type DialogRequest = { title: string; body: string; cancelLabel?: string; actions: DialogAction[] };

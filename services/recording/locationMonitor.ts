@@ -18,7 +18,7 @@ const STATUS_INTERVAL_MS = 1_000;
 const ACCESS_POLL_INTERVAL_MS = 3_000;
 
 /** `access` is null until it has been read. */
-export type LocationStatus = {
+type LocationStatus = {
   access: LocationAccess | null;
   signal: SignalStatus;
   latestFix: ValidFix | null;

@@ -26,7 +26,7 @@ import { createFixJournal, readJournal } from '../storage/fixJournal';
 /** Each fix retries a failed write too; the timer covers a pause or a lost signal. */
 const WRITE_RETRY_DELAY_MS = 5_000;
 
-export type RecorderState = { session: GpsSession | null; track: Track; storageErrorMessage: string | null };
+type RecorderState = { session: GpsSession | null; track: Track; storageErrorMessage: string | null };
 
 /** The GPS session's state machine. Every method has written the journal when it returns, and none throws. */
 export type Recorder = {

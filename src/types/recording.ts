@@ -37,7 +37,7 @@ export type Gap = { start: Coordinate; end: Coordinate; lengthM: number };
 export type IntervalBound = { clock: 'phone' | 'fix'; timeMs: number };
 
 /** From Start or Resume to Pause or Finish. `end` is null while recording. */
-export type RecordingInterval = { start: IntervalBound; end: IntervalBound | null };
+type RecordingInterval = { start: IntervalBound; end: IntervalBound | null };
 
 export type GpsSessionProgress = {
   status: Exclude<GpsSessionStatus, 'idle'>;

@@ -5,7 +5,7 @@ import { describeFailure } from '@/services/commandErrors';
 import { findPlaces } from '@/services/placeSearchService';
 import type { Place } from '@/src/types/services';
 
-export type SearchState =
+type SearchState =
   | { status: 'idle' | 'searching' }
   | { status: 'found'; places: Place[] }
   | { status: 'failed'; message: string }

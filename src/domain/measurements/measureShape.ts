@@ -5,7 +5,7 @@ import { isGpsPoint } from '@/src/domain/geometry/points';
 import type { Shape, ShapeDefect } from '@/src/types/geometry';
 import type { MeasurementSource, ShapeValues } from '@/src/types/measurement';
 
-export function computeShapeValues(shape: Shape): ShapeValues {
+function computeShapeValues(shape: Shape): ShapeValues {
   const isArea = shape.type === 'area';
   return {
     areaM2: isArea ? computeGeodesicAreaM2(shape) : null,

@@ -1,7 +1,7 @@
 import { MAX_DESCRIPTION_LENGTH, MAX_GROUP_NAME_LENGTH, MAX_NAME_LENGTH } from '@/src/constants/limits';
 
 /** The rules of each text input, for forms and commands alike. A name is one line and is required. */
-export const TEXT_FIELDS = {
+const TEXT_FIELDS = {
   name: { isName: true, maxLength: MAX_NAME_LENGTH },
   groupName: { isName: true, maxLength: MAX_GROUP_NAME_LENGTH },
   description: { isName: false, maxLength: MAX_DESCRIPTION_LENGTH },

@@ -3,7 +3,7 @@ import type { Point } from '@/src/types/geometry';
 import type { Fix, ValidFix } from '@/src/types/recording';
 
 /** Devices report an unknown accuracy as 0 or null, and an invalid position as a negative accuracy. */
-export function isValidFix(fix: Fix): fix is ValidFix {
+function isValidFix(fix: Fix): fix is ValidFix {
   return (
     Math.abs(fix.lat) <= 90 &&
     Math.abs(fix.lon) <= 180 &&

@@ -8,7 +8,6 @@ export const values = {
   points: 'Points',
   toStart: 'To start',
   time: 'Time',
-  accuracy: 'Accuracy',
   margin: 'Estimated',
   plusOrMinus: '± %{value}',
   estimatedMargin: '± %{value} estimated',

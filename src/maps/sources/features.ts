@@ -12,7 +12,7 @@ export type LabelAnchor = 'center' | 'top' | 'bottom' | 'left' | 'right';
 
 export const NO_FEATURES: FeatureSet = { shapes: [], labels: [] };
 
-export const VERTEX_RADIUS_PX = 7;
+const VERTEX_RADIUS_PX = 7;
 
 /** Longitudes continue past ±180°, so that a shape across the antimeridian is drawn as one small shape. */
 const convertToPositions = memoizeByReference((coordinates: readonly Coordinate[]): Position[] => {
