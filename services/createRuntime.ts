@@ -1,5 +1,6 @@
 import { normalizeDelivery } from '@/src/domain/recording/classifyFix';
-import type { Fix } from '@/src/types/recording';
+import { createTimestampGuard } from '@/src/domain/recording/timestampGuard';
+import type { Fix, ValidFix } from '@/src/types/recording';
 import type { Database, Services } from '@/src/types/services';
 
 import { loadRuntime, type LoadedRuntime, type RecordingPipeline } from './loadRuntime';
@@ -21,6 +22,8 @@ export function createRuntime(services: Services): Runtime {
   const { clock, device } = services;
   const launchTimeMs = clock.getTimeMs();
   const monitor = createLocationMonitor(services, (fix) => void ingestFixes([fix]));
+  const guardTimestamps = createTimestampGuard();
+  const pendingDeliveries: ValidFix[][] = [];
   let database: Database | undefined;
   let pipeline: RecordingPipeline | undefined;
   let loadedRuntime: Promise<LoadedRuntime> | undefined;
@@ -43,20 +46,28 @@ export function createRuntime(services: Services): Runtime {
   }
 
   async function ingestFixes(fixes: Fix[]): Promise<void> {
-    const { recorder, task } = (pipeline ??= openPipeline());
-    const delivery = normalizeDelivery(fixes);
+    const validFixes = normalizeDelivery(fixes);
+    const delivery = validFixes.length > 0 ? guardTimestamps(validFixes, clock.getTimeMs()) : [];
     if (delivery.length > 0) {
       monitor.observeFixes(delivery);
-      recorder.recordFixes(delivery);
+      pendingDeliveries.push(delivery);
     }
+    const { recorder, task } = recordPendingDeliveries();
     if (!recorder.isRecording()) await task.stopTaskUnlessRecording();
   }
 
-  async function attemptLoad(): Promise<LoadedRuntime> {
+  /** When storage cannot be opened it throws, and the deliveries wait for the next call. */
+  function recordPendingDeliveries(): RecordingPipeline {
     pipeline ??= openPipeline();
-    pipeline.recorder.recoverSession();
-    void pipeline.task.stopTaskUnlessRecording();
-    return loadRuntime(services, pipeline);
+    pendingDeliveries.splice(0).forEach(pipeline.recorder.recordFixes);
+    return pipeline;
+  }
+
+  async function attemptLoad(): Promise<LoadedRuntime> {
+    const openedPipeline = recordPendingDeliveries();
+    openedPipeline.recorder.recoverSession();
+    void openedPipeline.task.stopTaskUnlessRecording();
+    return loadRuntime(services, openedPipeline);
   }
 
   return {
@@ -64,6 +75,8 @@ export function createRuntime(services: Services): Runtime {
     loadLibrary: () =>
       (loadedRuntime ??= attemptLoad().catch((error: unknown) => {
         loadedRuntime = undefined;
+        // With no recorder, nothing else would stop a task that the system restarted.
+        if (!pipeline) services.location.stopTracking().catch(() => undefined);
         throw error;
       })),
   };

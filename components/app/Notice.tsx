@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADII.card,
   },
-  action: { maxWidth: '30%' },
+  action: { maxWidth: '30%', marginVertical: -SPACING.sm },
   withAction: { paddingRight: SPACING.xs },
 });

@@ -1,10 +1,16 @@
 import { DEFAULT_GROUP_ID } from '@/src/constants/groups';
 import { MAX_POINT_COUNT } from '@/src/constants/limits';
 import { measureShape } from '@/src/domain/measurements/measureShape';
-import { hasUnsavedWork, resolveDraft, type DraftView } from '@/src/domain/recording/draftView';
-import { listTimeRanges } from '@/src/domain/recording/gpsSession';
+import { clearClosingGap } from '@/src/domain/recording/closingGap';
+import {
+  hasUnsavedWork,
+  resolveDraft,
+  type DraftShape,
+  type DraftView,
+} from '@/src/domain/recording/draftView';
+import { getEditCutoffMs } from '@/src/domain/recording/gpsSession';
 import { createTrack } from '@/src/domain/recording/track';
-import type { MeasurementType, Shape } from '@/src/types/geometry';
+import type { MeasurementType } from '@/src/types/geometry';
 import type { Draft, Measurement, MeasurementDetails } from '@/src/types/measurement';
 
 import type { CommandContext } from '../commandContext';
@@ -20,7 +26,7 @@ export type DraftService = {
   /** Throws while another draft has unsaved work. */
   startDraft: (type: MeasurementType) => void;
   /** Replaces the whole shape, including its recorded points. Not available while recording. */
-  replaceShape: (shape: Pick<Shape, 'points'>) => void;
+  replaceShape: (shape: Pick<DraftShape, 'points' | 'unrepairedPoints'>) => void;
   setRepairEnabled: (isRepairEnabled: boolean) => void;
   /** Keeps the Save sheet's input, valid or not. */
   storeDetails: (details: MeasurementDetails) => void;
@@ -91,15 +97,15 @@ export function createDraftService(context: CommandContext, recorder: Recorder):
       store.commitChanges({ draft: createDraft(services.createId(), type), draftDetails: null });
       clearJournal();
     },
-    replaceShape({ points }) {
+    replaceShape({ points, unrepairedPoints }) {
       if (recorder.isRecording()) throw new Error('replaceShape requires a status other than recording.');
       if (points.length > MAX_POINT_COUNT) throw new CommandError('tooManyPoints');
       const { session } = recorder.state.getValue();
       const draft = {
         ...requireDraft(store),
-        points,
-        journalCutoffMs: session && Math.max(...listTimeRanges(session).map((range) => range.endMs)),
-        isRepairEnabled: session?.status !== 'finished',
+        points: unrepairedPoints ?? clearClosingGap(points),
+        journalCutoffMs: session && getEditCutoffMs(session),
+        isRepairEnabled: unrepairedPoints !== undefined || session?.status !== 'finished',
         updatedAt: getTimestamp(),
       };
       store.commitChanges({ draft });

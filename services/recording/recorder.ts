@@ -4,6 +4,7 @@ import type { ClockOffsetEstimate } from '@/src/domain/recording/clockOffset';
 import {
   applyClockOffset,
   closeInterval,
+  convertToFixTimeMs,
   getFinalEndMs,
   listTimeRanges,
   openInterval,
@@ -57,6 +58,7 @@ export function createRecorder({ database, clock, launchTimeMs, getClockOffset }
   const builder = createTrackBuilder();
   let { session } = stored;
   let cancelRetry: Unsubscribe | undefined;
+  let recoveryTimeMs: number | null = null;
   let inheritedLaunch =
     session?.status === 'recording'
       ? { phoneTimeMs: launchTimeMs, lastRecordedMs: getLastRecordedMs(session, stored.fixes) }
@@ -73,8 +75,20 @@ export function createRecorder({ database, clock, launchTimeMs, getClockOffset }
   }
 
   function stopRecording(activeSession: GpsSession, pauseReason: PauseReason | null): void {
-    const end = { clock: 'phone', timeMs: clock.getTimeMs() } as const;
-    setSession(applyClockOffset(closeInterval(activeSession, end, pauseReason), getClockOffset()));
+    const end = {
+      clock: 'phone',
+      timeMs: clock.getTimeMs(),
+      minFixTimeMs: builder.listFixes().at(-1)?.timestampMs,
+    } as const;
+    setSession(
+      applyClockOffset(closeInterval(activeSession, end, pauseReason), getClockOffset(), clock.getTimeMs()),
+    );
+  }
+
+  function applyRecovery(): void {
+    if (session && inheritedLaunch && recoveryTimeMs !== null) {
+      setSession(pauseForRecovery(session, builder.listFixes(), inheritedLaunch, recoveryTimeMs));
+    }
   }
 
   function commitState(): void {
@@ -97,16 +111,21 @@ export function createRecorder({ database, clock, launchTimeMs, getClockOffset }
     isRecording: () => session?.status === 'recording',
     recordFixes(delivery) {
       if (session) {
-        setSession(applyClockOffset(session, getClockOffset()));
+        setSession(applyClockOffset(session, getClockOffset(), clock.getTimeMs()));
         if (inheritedLaunch && session.status === 'recording') {
           setSession(pauseIfAbandoned(session, builder.listFixes(), delivery));
         }
-        const finalEndMs = getFinalEndMs(session);
+        // Fixes that the system queued before this launch can arrive after the UI has paused the walk.
+        const queuedEndMs = inheritedLaunch
+          ? convertToFixTimeMs(session, { clock: 'phone', timeMs: launchTimeMs })
+          : -Infinity;
+        const finalEndMs = Math.max(getFinalEndMs(session), queuedEndMs);
         journal.addFixes(
           delivery.filter(
             (fix) => fix.timestampMs <= finalEndMs && isAccurateFix(fix) && builder.addFix(fix),
           ),
         );
+        if (delivery[0].timestampMs <= queuedEndMs) applyRecovery();
       }
       commitState();
     },
@@ -116,6 +135,7 @@ export function createRecorder({ database, clock, launchTimeMs, getClockOffset }
     },
     startSession({ id, type }) {
       if (session?.status === 'recording') return;
+      inheritedLaunch = null;
       const idleSession = { draftId: id, measurementType: type, intervals: [], clockOffsetMs: null };
       setSession(openInterval(session ?? idleSession, clock.getTimeMs()));
       commitState();
@@ -131,15 +151,14 @@ export function createRecorder({ database, clock, launchTimeMs, getClockOffset }
     clearSession() {
       if (session) journal.clearJournal();
       session = null;
+      inheritedLaunch = null;
       builder.resetBuilder();
       commitState();
     },
     recoverSession() {
-      if (session && inheritedLaunch) {
-        setSession(pauseForRecovery(session, builder.listFixes(), inheritedLaunch, clock.getTimeMs()));
-        commitState();
-      }
-      inheritedLaunch = null;
+      recoveryTimeMs ??= clock.getTimeMs();
+      applyRecovery();
+      commitState();
     },
   };
 }

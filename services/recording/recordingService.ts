@@ -24,6 +24,7 @@ export function createRecordingService(
   monitor: LocationMonitor,
   task: TrackingTask,
 ): RecordingService {
+  let commandCount = 0;
   const getPointCount = (): number => recorder.state.getValue().track?.pointCount ?? 0;
 
   // A task that lost its permission or location services delivers nothing until it is started again.
@@ -38,6 +39,7 @@ export function createRecordingService(
 
   return {
     async startRecording() {
+      const commandNumber = ++commandCount;
       const draft = requireDraft(store);
       if (draft.type === 'marker')
         throw new Error('startRecording requires a draft of type area or distance.');
@@ -47,18 +49,23 @@ export function createRecordingService(
         store.commitChanges({ draft: { ...requireDraft(store), isRepairEnabled: true } });
       await task
         .startTask(() => {
-          // The user can discard the draft while the system shows its prompts.
-          if (store.getState().draft?.id === draft.id) recorder.startSession(draft);
+          // The user can finish, leave or discard while the system shows its prompts.
+          if (commandNumber === commandCount && store.getState().draft?.id === draft.id)
+            recorder.startSession(draft);
         })
         .catch(createFailureHandler('trackingFailed'))
         .finally(task.stopTaskUnlessRecording);
     },
-    pauseRecording: () => recorder.pauseSession('user'),
+    pauseRecording() {
+      commandCount++;
+      recorder.pauseSession('user');
+    },
     finishRecording() {
       const minPointCount = MIN_POINT_COUNTS[requireDraft(store).type];
       if (getPointCount() < minPointCount) {
         throw new CommandError('walkTooShort', { minPointCount, pointCount: getPointCount() });
       }
+      commandCount++;
       recorder.finishSession();
     },
     getElapsedMs() {

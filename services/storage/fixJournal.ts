@@ -14,7 +14,11 @@ export type FixJournal = {
   flushChanges: () => void;
 };
 
-const boundSchema = z.object({ clock: z.enum(['phone', 'fix']), timeMs: z.number() });
+const boundSchema = z.object({
+  clock: z.enum(['phone', 'fix']),
+  timeMs: z.number(),
+  minFixTimeMs: z.optional(z.number()),
+});
 const progressSchema: z.ZodMiniType<GpsSessionProgress> = z.object({
   status: z.enum(['recording', 'paused', 'finished']),
   pauseReason: z.nullable(z.enum(['user', 'interruption', 'pointLimit'])),

@@ -34,7 +34,12 @@ export type RingRepair = {
 export type Gap = { start: Coordinate; end: Coordinate; lengthM: number };
 
 /** A bound starts in the phone's clock and moves to the fixes' clock once their offset is confirmed. */
-export type IntervalBound = { clock: 'phone' | 'fix'; timeMs: number };
+export type IntervalBound = {
+  clock: 'phone' | 'fix';
+  timeMs: number;
+  /** The last fix before an end in the phone's clock. No change of offset moves the end before it. */
+  minFixTimeMs?: number;
+};
 
 /** From Start or Resume to Pause or Finish. `end` is null while recording. */
 type RecordingInterval = { start: IntervalBound; end: IntervalBound | null };

@@ -39,6 +39,14 @@ test('acceptance 4: a distance needs two points', async ({ app }) => {
   await expect(app.getButton('Save')).toBeEnabled();
 });
 
+test('a distance can return to its first point', async ({ app }) => {
+  await app.launchApp();
+  await app.startDrawing('Distance');
+  await app.map.tapOffsets(A, B, C, D, A);
+  await app.tapButtons('Join here');
+  await app.expectMainFigure(400, 'm');
+});
+
 test('acceptance 5: a bow tie is marked and not saved', async ({ app }) => {
   await app.launchApp();
   await app.startDrawing();

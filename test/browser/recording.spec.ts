@@ -186,3 +186,14 @@ test('the camera follows the walker until a pan, and again after Recenter', asyn
   await app.tapButtons('Recenter');
   expect((await app.map.getCamera()).center.lon).toBeCloseTo(createPoint([200, 0]).lon, 5);
 });
+
+test('walking on after the lap is pointed out, and Shorten starts at the end of the lap', async ({ app }) => {
+  await app.launchApp();
+  await app.startWalk();
+  await app.walkOffsets(...SQUARE_LAP_OFFSETS, [-60, -30], [-150, 80]);
+  await app.tapButtons('Finish');
+  await expect(app.getText('You went on after returning to the start')).toBeVisible();
+  await app.tapButtons('Shorten', /^Remove \d+ points$/);
+  await expect(app.getMainFigure()).toHaveText(ONE_HECTARE);
+  await app.saveAs('Shortened');
+});

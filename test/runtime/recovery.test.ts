@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
 import { findGaps } from '@/src/domain/recording/findGaps';
-import { expectSameWalk } from '@/test/support/expectSameWalk';
 import { computeRelativeError, PROPERTY_TEST_OPTIONS } from '@/test/support/geodesy';
 import { launchTestApp } from '@/test/support/testPhone';
+import { expectSameWalk, expectSquare } from '@/test/support/walkAssertions';
 import { createFixes, createWalkFixes, SQUARE_LAP_OFFSETS } from '@/test/support/walks';
 
 const MINUTE_MS = 60_000;
@@ -19,7 +19,7 @@ async function walkHalfOfSquare() {
 async function expectCompletedSquare(app) {
   await app.recording.startRecording();
   await app.walkOffsets(...SECOND_HALF_OFFSETS);
-  expect(computeRelativeError(app.finishAndSave().areaM2, 10_000)).toBeLessThan(0.01);
+  expectSquare(app.finishAndSave());
   expect(app.listMeasurements()).toHaveLength(1);
 }
 
@@ -140,6 +140,23 @@ test.each([5, 60])(
     await testPhone.startProcess().feedFixes(createFixes([[5_000, 0]], { accuracyM }));
     expect(testPhone.state.isTaskRegistered).toBe(false);
     expectSameWalk((await testPhone.launchApp()).listDraftPoints(), walkedPoints);
+  },
+);
+
+test.each(['before', 'after'])(
+  'fixes queued during a kill count when they arrive %s the UI opens',
+  async (order) => {
+    const { testPhone } = await walkHalfOfSquare();
+    const queuedFixes = createWalkFixes(SECOND_HALF_OFFSETS, { startMs: testPhone.clock.getTimeMs() });
+    testPhone.clock.advanceTime(5 * MINUTE_MS);
+    const appProcess = testPhone.startProcess();
+    if (order === 'before') {
+      testPhone.failStatement(0);
+      await expect(appProcess.runtime.ingestFixes(queuedFixes)).rejects.toThrow('disk I/O error');
+    }
+    const app = await testPhone.openApp(appProcess);
+    if (order === 'after') await app.runtime.ingestFixes(queuedFixes);
+    expectSquare(app.finishAndSave());
   },
 );
 

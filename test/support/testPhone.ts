@@ -136,3 +136,9 @@ export async function launchTestApp(options?) {
   const testPhone = await createTestPhone(options);
   return { testPhone, app: await testPhone.launchApp() };
 }
+
+export async function launchAndStartWalk(type?) {
+  const { testPhone, app } = await launchTestApp();
+  await app.startWalk(type);
+  return { testPhone, app };
+}

@@ -4,7 +4,7 @@ import { useMapController } from '@/components/map/mapHooks';
 import { useCommandRunner } from '@/screens/contexts/CommandRunnerContext';
 import { useFeedback } from '@/screens/contexts/FeedbackContext';
 import { useRuntime } from '@/screens/contexts/RuntimeContext';
-import { isGpsPoint } from '@/src/domain/geometry/points';
+import { createManualPoint, isGpsPoint } from '@/src/domain/geometry/points';
 import { useIsGpsBlocked } from '@/src/hooks/useLocationAccess';
 import { translate } from '@/src/i18n/translate';
 import { applyDrawingEdit, type VertexAddress } from '@/src/maps/drawing/drawingReducer';
@@ -67,6 +67,18 @@ export function DrawingToolbar({
             icon="remove-circle-outline"
             onPress={() => dispatchAction({ type: 'delete', address: selectedAddress })}
           />
+          {shape.type === 'distance' && selectedAddress.vertexIndex < shape.points.length - 1 && (
+            <ToolbarButton
+              label={translate('drawing.connectPoint')}
+              icon="distance"
+              onPress={() =>
+                dispatchAction({
+                  type: 'add',
+                  point: createManualPoint(shape.points[selectedAddress.vertexIndex]),
+                })
+              }
+            />
+          )}
           <ToolbarButton
             key="deselect"
             label={translate('drawing.deselectPoint')}

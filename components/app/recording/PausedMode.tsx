@@ -61,7 +61,11 @@ export function PausedMode(props: PausedModeProps): ReactElement {
   const drawing = useDrawingHistory(resolveDraft(props.draft).shape, useRuntime().drafts.replaceShape);
   const [isShortening, setIsShortening] = useState(false);
   return isShortening ? (
-    <ShortenMode drawing={drawing} onClose={() => setIsShortening(false)} />
+    <ShortenMode
+      draft={props.draft}
+      onShorten={(pointCount) => drawing.dispatchAction({ type: 'truncate', pointCount })}
+      onClose={() => setIsShortening(false)}
+    />
   ) : (
     <PausedControls {...props} drawing={drawing} onShorten={() => setIsShortening(true)} />
   );

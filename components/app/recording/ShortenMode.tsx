@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useActiveFeatures, useInitialFit } from '@/components/map/mapHooks';
 import { MapPanel } from '@/components/map/MapPanel';
 import { computePathLengthM } from '@/src/domain/geometry/computePathLengthM';
+import { resolveDraft, type DraftView } from '@/src/domain/recording/draftView';
 import { useFormatter } from '@/src/hooks/useFormatter';
 import { useHardwareBack } from '@/src/hooks/useHardwareBack';
 import { translate } from '@/src/i18n/translate';
@@ -12,22 +13,25 @@ import { applyDrawingEdit } from '@/src/maps/drawing/drawingReducer';
 import { buildRemovedPathFeatures, buildWalkFeatures } from '@/src/maps/sources/draftFeatures';
 import { joinFeatureSets } from '@/src/maps/sources/features';
 import { COLORS, SIZES } from '@/src/styles/tokens';
+import type { Shape } from '@/src/types/geometry';
 
 import { AppButton, ButtonRow } from '../AppButton';
 import { AppText } from '../AppText';
-import type { DrawingHistory } from '../drawing/useDrawingHistory';
 import { ReadoutCard, ReadoutCells } from '../Readout';
 
-/** Cuts the end off a track, for someone who forgot to press Finish. */
-export function ShortenMode({
-  drawing: { shape, dispatchAction },
-  onClose,
-}: {
-  drawing: DrawingHistory;
-  onClose: () => void;
-}): ReactElement {
+type ShortenModeProps = { draft: DraftView; onShorten: (pointCount: number) => void; onClose: () => void };
+
+/** Cuts the end off a track, for someone who forgot to press Finish. It starts at the end of the lap. */
+export function ShortenMode({ draft, onShorten, onClose }: ShortenModeProps): ReactElement {
   const formatter = useFormatter();
-  const [pointCount, setPointCount] = useState(shape.points.length);
+  const shape = useMemo(
+    (): Shape => ({ type: draft.type, points: resolveDraft(draft).recordedPoints, holes: [] }),
+    [draft],
+  );
+  const [initialPointCount] = useState(
+    (draft.type === 'area' && draft.track?.lapEnd?.pointCount) || shape.points.length,
+  );
+  const [pointCount, setPointCount] = useState(initialPointCount);
   const keptShape = useMemo(
     () => applyDrawingEdit(shape, { type: 'truncate', pointCount }),
     [shape, pointCount],
@@ -61,7 +65,7 @@ export function ShortenMode({
           minimumValue={1}
           maximumValue={shape.points.length}
           step={1}
-          value={shape.points.length}
+          value={initialPointCount}
           minimumTrackTintColor={COLORS.draft}
           maximumTrackTintColor={COLORS.dangerOnDark}
           thumbTintColor={COLORS.white}
@@ -86,7 +90,7 @@ export function ShortenMode({
             label={translate('recording.shortenConfirm', { count: removedCount })}
             disabled={removedCount === 0}
             onPress={() => {
-              dispatchAction({ type: 'truncate', pointCount });
+              onShorten(pointCount);
               onClose();
             }}
           />

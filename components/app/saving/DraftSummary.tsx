@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 
 import { computeDisplayedValues } from '@/src/domain/measurements/measureShape';
-import { findOpenEndLengthM, resolveDraft, type DraftView } from '@/src/domain/recording/draftView';
+import { resolveDraft, type DraftView } from '@/src/domain/recording/draftView';
 import { estimateAreaMarginM2 } from '@/src/domain/recording/estimateAreaMarginM2';
 import { useFormatter } from '@/src/hooks/useFormatter';
 import { translate } from '@/src/i18n/translate';
@@ -14,12 +14,18 @@ import { MainFigure } from '../Readout';
 import { formatShapeFigure } from '../shapeReadout';
 import { RepairNotice } from './RepairNotice';
 
-type DraftSummaryProps = { draft: DraftView; defect: ShapeDefect | null; onEditPoints: () => void };
+type DraftSummaryProps = {
+  draft: DraftView;
+  defect: ShapeDefect | null;
+  onShorten: () => void;
+  onEditPoints: () => void;
+};
 
 /** The value that Save would store, and everything the user should know about it first. */
 export const DraftSummary = memo(function DraftSummary({
   draft,
   defect,
+  onShorten,
   onEditPoints,
 }: DraftSummaryProps): ReactElement {
   const formatter = useFormatter();
@@ -31,10 +37,18 @@ export const DraftSummary = memo(function DraftSummary({
     marginM2 === null
       ? figure.companion
       : translate('values.estimatedMargin', { value: formatter.formatArea(marginM2) });
-  const openEndLengthM = findOpenEndLengthM(draft);
+  const hasWalkedOn =
+    draft.status === 'finished' && Boolean(draft.track?.lapEnd && shape.points.at(0)?.isAfterGap);
   return (
     <>
       <MainFigure label={translate(`values.${shape.type}`)} figure={{ ...figure, companion }} />
+      {hasWalkedOn && (
+        <Notice
+          icon="warning"
+          title={translate('recording.walkedOn')}
+          action={{ label: translate('recording.shorten'), onPress: onShorten }}
+        />
+      )}
       {defect && (
         <DefectNotice
           defect={defect}
@@ -42,13 +56,6 @@ export const DraftSummary = memo(function DraftSummary({
         />
       )}
       {repair && <RepairNotice repair={repair} isApplied={draft.isRepairEnabled} />}
-      {openEndLengthM !== null && (
-        <Notice
-          icon="warning"
-          title={translate('recording.openEnd', { length: formatter.formatLength(openEndLengthM) })}
-          body={translate('recording.openEndHint')}
-        />
-      )}
       <AccuracyNotices shape={shape} areaM2={values.areaM2} marginM2={marginM2} formatter={formatter} />
     </>
   );

@@ -7,7 +7,7 @@ import { useRuntime } from '@/screens/contexts/RuntimeContext';
 import { DEFAULT_GROUP_ID } from '@/src/constants/groups';
 import { findShapeDefect } from '@/src/domain/geometry/findShapeDefect';
 import { resolveGroup } from '@/src/domain/measurements/groups';
-import { findOpenEndLengthM, resolveDraft, type DraftView } from '@/src/domain/recording/draftView';
+import { resolveDraft, type DraftView } from '@/src/domain/recording/draftView';
 import { useAppSelector } from '@/src/hooks/useAppSelector';
 import { useIsLocked, useRunUnlocked } from '@/src/hooks/useEntitlement';
 import { useFormatter } from '@/src/hooks/useFormatter';
@@ -28,8 +28,10 @@ import { GroupPickerSheet } from '../groups/GroupPickerSheet';
 
 const EMPTY_DETAILS = { name: '', description: '', groupId: DEFAULT_GROUP_ID };
 
+type SaveModeProps = { draft: DraftView; onShorten: () => void; onClose: () => void };
+
 /** The Save sheet, below a map of exactly what will be saved. */
-export function SaveMode({ draft, onClose }: { draft: DraftView; onClose: () => void }): ReactElement {
+export function SaveMode({ draft, onShorten, onClose }: SaveModeProps): ReactElement {
   const { drafts, recording } = useRuntime();
   const { runCommand } = useCommandRunner();
   const { showMessage } = useFeedback();
@@ -46,17 +48,16 @@ export function SaveMode({ draft, onClose }: { draft: DraftView; onClose: () => 
   const { shape, repair } = useMemo(() => resolveDraft(draft), [draft]);
   const appliedRepair = draft.isRepairEnabled ? repair : null;
   const defect = useMemo(() => findShapeDefect(shape), [shape]);
-  const isWalk = findOpenEndLengthM(draft) !== null;
   useInitialFit([shape.points, ...(repair?.removedLoops ?? [])].flat());
   useActiveFeatures(
     useMemo(
       () =>
         joinFeatureSets([
-          buildOutlineFeatures(shape, formatter, { isWalk, isFilled: !defect }),
+          buildOutlineFeatures(shape, formatter, { isFilled: !defect }),
           buildRepairFeatures(appliedRepair),
           buildCrossingFeatures(defect),
         ]),
-      [shape, formatter, isWalk, appliedRepair, defect],
+      [shape, formatter, appliedRepair, defect],
     ),
   );
 
@@ -79,7 +80,7 @@ export function SaveMode({ draft, onClose }: { draft: DraftView; onClose: () => 
         onHeightChange={(bottomInset) => updateState({ bottomInset })}
         onClose={onClose}
       >
-        <DraftSummary draft={draft} defect={defect} onEditPoints={onClose} />
+        <DraftSummary draft={draft} defect={defect} onShorten={onShorten} onEditPoints={onClose} />
         <DetailsForm
           type={draft.type}
           initialText={details}

@@ -12,3 +12,8 @@ export function isGpsPoint(point: Point): boolean {
 export function countPoints({ points, holes }: AreaShape): number {
   return holes.reduce((pointCount, hole) => pointCount + hole.length, points.length);
 }
+
+/** Returns `point` with its gap mark set or removed. */
+export function markGap({ isAfterGap, ...point }: Point, shouldMark: boolean | undefined): Point {
+  return shouldMark ? { ...point, isAfterGap: true } : point;
+}

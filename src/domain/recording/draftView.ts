@@ -1,13 +1,11 @@
-import { computePathLengthM } from '@/src/domain/geometry/computePathLengthM';
 import { findShapeDefect } from '@/src/domain/geometry/findShapeDefect';
-import { isGpsPoint } from '@/src/domain/geometry/points';
 import { computeDisplayedValues } from '@/src/domain/measurements/measureShape';
 import { memoizeByReference } from '@/src/domain/memoizeByReference';
 import type { Point, Shape } from '@/src/types/geometry';
 import type { Draft, ShapeValues } from '@/src/types/measurement';
 import type { GpsSessionStatus, PauseReason, RingRepair } from '@/src/types/recording';
 
-import { GAP_LENGTH_M } from './findGaps';
+import { markClosingGap } from './closingGap';
 import { repairRing } from './repairRing';
 import { computeTrackValues, listTrackPoints, type Track, type TrackNode } from './track';
 
@@ -21,8 +19,11 @@ export type DraftView = Pick<Draft, 'id' | 'type' | 'isRepairEnabled' | 'updated
   storageErrorMessage: string | null;
 };
 
+/** A repaired shape keeps the ring that it came from, so that restoring it after an edit loses no point. */
+export type DraftShape = Shape & { unrepairedPoints?: Point[] };
+
 /** `shape` is what the user sees and saves. `repair` is applied to it unless the user has undone it. */
-export type ResolvedDraft = { shape: Shape; repair: RingRepair | null };
+export type ResolvedDraft = { shape: DraftShape; recordedPoints: Point[]; repair: RingRepair | null };
 
 const getTrackPoints = memoizeByReference<TrackNode, Point[]>(listTrackPoints);
 const getRingRepair = memoizeByReference(repairRing);
@@ -30,11 +31,14 @@ const getRingRepair = memoizeByReference(repairRing);
 export const resolveDraft = memoizeByReference(
   ({ type, track, status, isRepairEnabled }: DraftView): ResolvedDraft => {
     const recordedPoints = track ? getTrackPoints(track) : [];
-    const repair = type === 'area' && status === 'finished' ? getRingRepair(recordedPoints) : null;
-    return {
-      shape: { type, points: repair && isRepairEnabled ? repair.points : recordedPoints, holes: [] },
-      repair,
-    };
+    if (type !== 'area' || status !== 'finished')
+      return { shape: { type, points: recordedPoints, holes: [] }, recordedPoints, repair: null };
+    const repair = getRingRepair(recordedPoints);
+    const shape =
+      repair && isRepairEnabled
+        ? { type, points: markClosingGap(repair.points), holes: [], unrepairedPoints: recordedPoints }
+        : { type, points: markClosingGap(recordedPoints), holes: [] };
+    return { shape, recordedPoints, repair };
   },
 );
 
@@ -49,17 +53,7 @@ export function hasUnsavedWork(draft: DraftView | null): boolean {
  */
 export function computeLiveValues(draft: DraftView): ShapeValues {
   const { type, track, status } = draft;
-  if (status === 'recording' && !(type === 'area' && track?.hasReturnedToStart))
-    return computeTrackValues(track, type);
+  if (status === 'recording' && !(type === 'area' && track?.lapEnd)) return computeTrackValues(track, type);
   const { shape } = resolveDraft(status === 'idle' ? draft : { ...draft, status: 'finished' });
   return computeDisplayedValues(shape, findShapeDefect(shape));
-}
-
-/** The length of a finished walk's closing edge when it is long enough to hide a corner; otherwise null. */
-export function findOpenEndLengthM(draft: DraftView): number | null {
-  const { points } = resolveDraft(draft).shape;
-  if (draft.type !== 'area' || draft.status !== 'finished' || points.length < 3) return null;
-  const ends = [points[0], points[points.length - 1]];
-  const lengthM = computePathLengthM(ends);
-  return ends.every(isGpsPoint) && !ends[0].isAfterGap && lengthM > GAP_LENGTH_M ? lengthM : null;
 }

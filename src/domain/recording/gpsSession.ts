@@ -2,11 +2,17 @@ import type { GpsSession, IntervalBound, PauseReason } from '@/src/types/recordi
 
 import type { ClockOffsetEstimate } from './clockOffset';
 
+/** A steady delivery lag looks like a clock offset, so the deliveries after a bound must confirm it too. */
+const MIN_BOUND_AGE_MS = 5_000;
+
 /** A recording interval in the fixes' clock, with inclusive bounds. `endMs` is infinite while recording. */
 export type TimeRange = { startMs: number; endMs: number };
 
-export function convertToFixTimeMs(session: GpsSession, { clock, timeMs }: IntervalBound): number {
-  return clock === 'fix' ? timeMs : timeMs - (session.clockOffsetMs ?? 0);
+export function convertToFixTimeMs(
+  session: GpsSession,
+  { clock, timeMs, minFixTimeMs = -Infinity }: IntervalBound,
+): number {
+  return clock === 'fix' ? timeMs : Math.max(minFixTimeMs, timeMs - (session.clockOffsetMs ?? 0));
 }
 
 export function listTimeRanges(session: GpsSession): TimeRange[] {
@@ -20,6 +26,16 @@ export function listTimeRanges(session: GpsSession): TimeRange[] {
 export function getFinalEndMs({ intervals }: GpsSession): number {
   const { end } = intervals[intervals.length - 1];
   return end?.clock === 'fix' ? end.timeMs : Infinity;
+}
+
+/** The time up to which an edit replaces the journal's fixes. The session must not be recording. */
+export function getEditCutoffMs(session: GpsSession): number | null {
+  const { end } = session.intervals[session.intervals.length - 1];
+  if (!end) throw new Error('getEditCutoffMs requires a session whose last interval has ended.');
+  // With no offset yet, the end could lie in the fixes' future and hide the rest of the walk.
+  return end.clock === 'phone' && session.clockOffsetMs === null
+    ? (end.minFixTimeMs ?? null)
+    : convertToFixTimeMs(session, end);
 }
 
 /** Start, Resume and "Keep walking". Earlier intervals stay, because their fixes are part of the track. */
@@ -49,7 +65,11 @@ export function closeInterval(
  * Applies the offset to the bounds that are still in the phone's clock, permanently if it is confirmed.
  * Returns `session` itself when no bound changes.
  */
-export function applyClockOffset(session: GpsSession, estimate: ClockOffsetEstimate | null): GpsSession {
+export function applyClockOffset(
+  session: GpsSession,
+  estimate: ClockOffsetEstimate | null,
+  phoneTimeMs: number,
+): GpsSession {
   if (!estimate) return session;
   const { isConfirmed } = estimate;
   // The session's offset can come from an earlier process, whose deliveries `estimate` has not seen.
@@ -62,10 +82,10 @@ export function applyClockOffset(session: GpsSession, estimate: ClockOffsetEstim
   if (!hasPhoneBound || (!isConfirmed && session.clockOffsetMs === offsetMs)) return session;
   const shiftedSession = { ...session, clockOffsetMs: offsetMs };
   if (!isConfirmed) return shiftedSession;
-  const convertBound = (bound: IntervalBound): IntervalBound => ({
-    clock: 'fix',
-    timeMs: convertToFixTimeMs(shiftedSession, bound),
-  });
+  const convertBound = (bound: IntervalBound): IntervalBound =>
+    bound.clock === 'phone' && Math.abs(phoneTimeMs - bound.timeMs) >= MIN_BOUND_AGE_MS
+      ? { clock: 'fix', timeMs: convertToFixTimeMs(shiftedSession, bound) }
+      : bound;
   return {
     ...shiftedSession,
     intervals: session.intervals.map(({ start, end }) => ({

@@ -7,12 +7,15 @@ import { updateClockOffset, type ClockOffsetEstimate } from './clockOffset';
 const WEAK_STATUS_DURATION_MS = 5_000;
 const SILENCE_TIMEOUT_MS = 15_000;
 const BEST_FIX_WINDOW_MS = 5_000;
+const MAX_SEEN_COUNT = 120;
 
 /** What the latest fixes say about the signal. Times are in the phone's clock. */
 export type SignalState = {
   latestFix: ValidFix | null;
   /** The accurate fixes of the last 5 s before `latestFix`. */
   recentFixes: ValidFix[];
+  /** The task repeats the watcher's fixes later, and that delay is not a clock offset. */
+  seenTimestampsMs: number[];
   /** The last delivery, or the start of listening. */
   lastActivityMs: number;
   weakUntilMs: number;
@@ -25,6 +28,7 @@ export function createSignalState(nowMs: number): SignalState {
   return {
     latestFix: null,
     recentFixes: [],
+    seenTimestampsMs: [],
     lastActivityMs: nowMs,
     weakUntilMs: -Infinity,
     clockOffset: null,
@@ -35,9 +39,17 @@ export function createSignalState(nowMs: number): SignalState {
 /** @param fixes One nonempty delivery in timestamp order. */
 export function updateSignalState(state: SignalState, fixes: ValidFix[], arrivalMs: number): SignalState {
   const newestFix = fixes[fixes.length - 1];
-  const clockOffset = updateClockOffset(state.clockOffset, arrivalMs, newestFix.timestampMs);
+  const isDuplicate = state.seenTimestampsMs.includes(newestFix.timestampMs);
+  // A phone answers first with its last known position, whose age is not a clock offset.
+  const mayBeCached =
+    !state.latestFix && fixes.length === 1 && arrivalMs - newestFix.timestampMs > BEST_FIX_WINDOW_MS;
+  const clockOffset =
+    isDuplicate || mayBeCached
+      ? state.clockOffset
+      : updateClockOffset(state.clockOffset, arrivalMs, newestFix.timestampMs);
   const isLateDelivery =
-    !clockOffset.isConfirmed && newestFix.timestampMs < (state.latestFix?.timestampMs ?? -Infinity);
+    (isDuplicate || !clockOffset?.isConfirmed) &&
+    newestFix.timestampMs < (state.latestFix?.timestampMs ?? -Infinity);
   const latestFix = isLateDelivery && state.latestFix ? state.latestFix : newestFix;
   const weakFixAgeMs =
     latestFix.timestampMs - (fixes.findLast((fix) => !isAccurateFix(fix))?.timestampMs ?? -Infinity);
@@ -49,16 +61,19 @@ export function updateSignalState(state: SignalState, fixes: ValidFix[], arrival
         (fix) =>
           isAccurateFix(fix) && Math.abs(latestFix.timestampMs - fix.timestampMs) <= BEST_FIX_WINDOW_MS,
       ),
+    seenTimestampsMs: isDuplicate
+      ? state.seenTimestampsMs
+      : state.seenTimestampsMs.slice(-MAX_SEEN_COUNT).concat(newestFix.timestampMs),
     lastActivityMs: arrivalMs,
     weakUntilMs: Math.max(state.weakUntilMs, arrivalMs - weakFixAgeMs + WEAK_STATUS_DURATION_MS),
     clockOffset,
-    confirmedOffsetMs: clockOffset.isConfirmed ? clockOffset.offsetMs : state.confirmedOffsetMs,
+    confirmedOffsetMs: clockOffset?.isConfirmed ? clockOffset.offsetMs : state.confirmedOffsetMs,
   };
 }
 
 export function getSignalStatus(state: SignalState, nowMs: number): SignalStatus {
   if (nowMs - state.lastActivityMs >= SILENCE_TIMEOUT_MS) return 'lost';
-  if (!state.latestFix) return 'waiting';
+  if (!state.latestFix || !state.clockOffset) return 'waiting';
   return nowMs < state.weakUntilMs || !isAccurateFix(state.latestFix) ? 'weak' : 'good';
 }
 

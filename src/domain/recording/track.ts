@@ -6,8 +6,11 @@ import {
 import type { MeasurementType, Point } from '@/src/types/geometry';
 import type { ShapeValues } from '@/src/types/measurement';
 
-const DEPARTURE_RADIUS_M = 25;
-const RETURN_RADIUS_M = 10;
+const DEPARTURE_RADIUS_M = 12;
+
+/** The radius of a return is this fraction of the farthest distance from the start, up to the maximum. */
+const RETURN_RADIUS_FRACTION = 0.3;
+const MAX_RETURN_RADIUS_M = 10;
 
 /** A track's last point, with running totals over all points up to it. */
 export type TrackNode = {
@@ -18,8 +21,9 @@ export type TrackNode = {
   lengthM: number;
   areaTermSumM2: number;
   distanceToStartM: number;
-  hasLeftStart: boolean;
-  hasReturnedToStart: boolean;
+  maxDistanceToStartM: number;
+  /** The nearest approach to the start during the latest return to it. */
+  lapEnd: { pointCount: number; distanceToStartM: number } | null;
 };
 
 /** An immutable linked list, so that appending a point and keeping an earlier version are constant work. */
@@ -28,8 +32,7 @@ export type Track = TrackNode | null;
 export function appendPoint(track: Track, point: Point): TrackNode {
   const firstPoint = track?.firstPoint ?? point;
   const distanceToStartM = computeDistanceM(point, firstPoint);
-  const hasLeftStart = track?.hasLeftStart || distanceToStartM > DEPARTURE_RADIUS_M;
-  return {
+  const node = {
     point,
     previous: track,
     firstPoint,
@@ -37,9 +40,16 @@ export function appendPoint(track: Track, point: Point): TrackNode {
     lengthM: track ? track.lengthM + computeDistanceM(track.point, point) : 0,
     areaTermSumM2: track ? track.areaTermSumM2 + computeEdgeAreaTermM2(track.point, point) : 0,
     distanceToStartM,
-    hasLeftStart,
-    hasReturnedToStart: track?.hasReturnedToStart || (hasLeftStart && distanceToStartM <= RETURN_RADIUS_M),
+    maxDistanceToStartM: Math.max(track?.maxDistanceToStartM ?? 0, distanceToStartM),
+    lapEnd: track?.lapEnd ?? null,
   };
+  if (
+    isBackAtStart(node) &&
+    (!node.lapEnd || !isBackAtStart(track) || distanceToStartM < node.lapEnd.distanceToStartM)
+  ) {
+    node.lapEnd = { pointCount: node.pointCount, distanceToStartM };
+  }
+  return node;
 }
 
 export function createTrack(points: readonly Point[]): Track {
@@ -53,7 +63,11 @@ export function listTrackPoints(track: Track): Point[] {
 }
 
 export function isBackAtStart(track: Track): boolean {
-  return track !== null && track.hasLeftStart && track.distanceToStartM <= RETURN_RADIUS_M;
+  if (!track || track.maxDistanceToStartM <= DEPARTURE_RADIUS_M) return false;
+  return (
+    track.distanceToStartM <=
+    Math.min(MAX_RETURN_RADIUS_M, RETURN_RADIUS_FRACTION * track.maxDistanceToStartM)
+  );
 }
 
 /** The values of the track so far, from its running totals. */

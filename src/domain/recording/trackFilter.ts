@@ -63,6 +63,15 @@ function isReachable({ lastFix, speedMps }: Segment, fix: ValidFix): boolean {
   return computeDistanceM(lastFix, fix) <= maxSpeedMps * durationS + toleranceM;
 }
 
+/** Some receivers repeat a position between updates, which would look like a stop followed by a jump. */
+function isRepeatedPosition(previous: ValidFix, fix: ValidFix): boolean {
+  return (
+    fix.lat === previous.lat &&
+    fix.lon === previous.lon &&
+    fix.timestampMs - previous.timestampMs < CONFIRMATION_DURATION_MS
+  );
+}
+
 function isConfirmed({ firstFix, lastFix }: Segment): boolean {
   return lastFix.timestampMs - firstFix.timestampMs >= CONFIRMATION_DURATION_MS;
 }
@@ -128,6 +137,7 @@ export function startTrackFilter(baseTrack: Track): TrackFilterState {
 export function advanceTrackFilter(state: TrackFilterState, fix: ValidFix): TrackFilterState {
   const { segment, fallback } = state;
   if (!segment) return createState(startSegment(startDriftFilter(state.track), fix, 0), null);
+  if (isRepeatedPosition(segment.lastFix, fix)) return state;
   if (isOutage(segment.lastFix, fix)) {
     const { driftState, speedMps } = selectTrustedSegment(segment, fallback);
     return createState(startSegment(driftState, fix, speedMps), null);

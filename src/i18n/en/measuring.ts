@@ -52,6 +52,7 @@ export const drawing = {
   addGpsPoint: 'Add GPS point',
   startGps: 'Start GPS',
   deletePoint: 'Delete point',
+  connectPoint: 'Join here',
   deselectPoint: 'Deselect',
   vertexHandle: 'Point %{number}',
   holeVertexHandle: 'Cutout %{hole}, point %{number}',
@@ -112,8 +113,8 @@ export const recording = {
     other: '%{count} stretches were not walked: %{length}',
   },
   gapsHint: 'Dashed lines count as straight. Check for a missed corner.',
-  openEnd: 'The walk ends %{length} from its start',
-  openEndHint: 'A straight line closes the boundary. Check for a missed corner.',
+  finishedLate: 'Tapped Finish too late?',
+  walkedOn: 'You went on after returning to the start',
   repairedLoops: {
     one: 'Your track crossed itself. We removed a %{area} loop.',
     other: 'Your track crossed itself. We removed %{count} loops of %{area} in total.',

@@ -1,4 +1,6 @@
 import { isSameCoordinate } from '@/src/domain/geometry/normalizeShape';
+import { markGap } from '@/src/domain/geometry/points';
+import { clearClosingGap } from '@/src/domain/recording/closingGap';
 import type { Point, Shape } from '@/src/types/geometry';
 
 import { listRings } from './edges';
@@ -10,6 +12,7 @@ export type DrawingEdit =
   | { type: 'insertAfter' | 'move'; address: VertexAddress; point: Point }
   | { type: 'delete'; address: VertexAddress }
   | { type: 'truncate'; pointCount: number }
+  | { type: 'replace'; shape: Shape }
   | { type: 'clear' };
 
 export type DrawingAction = DrawingEdit | { type: 'undo' };
@@ -17,23 +20,30 @@ export type DrawingAction = DrawingEdit | { type: 'undo' };
 /** `history` holds the shape before each edit, oldest first. */
 export type DrawingState = { shape: Shape; history: Shape[] };
 
-/** Returns `point` with the gap mark set or removed. */
-function markGap({ isAfterGap, ...point }: Point, shouldMark: boolean | undefined): Point {
-  return shouldMark ? { ...point, isAfterGap: true } : point;
-}
-
-function editRing(ring: Point[], edit: Extract<DrawingEdit, { address: VertexAddress }>): Point[] {
+function editRing(
+  ring: Point[],
+  isClosed: boolean,
+  edit: Extract<DrawingEdit, { address: VertexAddress }>,
+): Point[] {
   const { vertexIndex } = edit.address;
-  const before = ring.slice(0, vertexIndex);
-  const vertex = ring[vertexIndex];
-  const after = ring.slice(vertexIndex + 1);
-  if (edit.type === 'move') return before.concat(markGap(edit.point, vertex.isAfterGap), after);
-  if (after.length > 0) {
-    // A deleted vertex passes its gap on. A vertex inserted into a gap is the user's correction of it.
-    const isGapKept = edit.type === 'delete' && vertexIndex > 0 && (vertex.isAfterGap || after[0].isAfterGap);
-    after[0] = markGap(after[0], isGapKept);
+  const { isAfterGap } = ring[vertexIndex];
+  const nextIndex = (vertexIndex + 1) % ring.length;
+  const editedRing = [...ring];
+  if (edit.type === 'move') {
+    editedRing[vertexIndex] = markGap(edit.point, isAfterGap);
+  } else if (edit.type === 'insertAfter') {
+    // A vertex inserted into a gap is the user's correction of it.
+    editedRing[nextIndex] = markGap(ring[nextIndex], false);
+    editedRing.splice(vertexIndex + 1, 0, edit.point);
+  } else {
+    const areNeighborsJoined = isClosed || (vertexIndex > 0 && nextIndex > 0);
+    editedRing[nextIndex] = markGap(
+      ring[nextIndex],
+      areNeighborsJoined && (isAfterGap || ring[nextIndex].isAfterGap),
+    );
+    editedRing.splice(vertexIndex, 1);
   }
-  return edit.type === 'delete' ? before.concat(after) : before.concat(vertex, edit.point, after);
+  return editedRing;
 }
 
 /** Returns `shape` itself when the edit changes nothing. */
@@ -44,16 +54,18 @@ export function applyDrawingEdit(shape: Shape, edit: DrawingEdit): Shape {
       if (type === 'marker') return { type, points: [edit.point], holes };
       if ((type === 'area' ? points : points.slice(-1)).some((point) => isSameCoordinate(point, edit.point)))
         return shape;
-      return { type, points: [...points, edit.point], holes };
+      return { type, points: [...clearClosingGap(points), edit.point], holes };
     case 'truncate':
       return edit.pointCount >= points.length
         ? shape
         : { type, points: points.slice(0, edit.pointCount), holes };
+    case 'replace':
+      return edit.shape;
     case 'clear':
       return points.length + holes.length === 0 ? shape : { type, points: [], holes: [] };
     default: {
       const [outerRing, ...holeRings] = listRings(shape).map((ring, ringIndex) =>
-        ringIndex === edit.address.ringIndex ? editRing(ring, edit) : ring,
+        ringIndex === edit.address.ringIndex ? editRing(ring, type === 'area', edit) : ring,
       );
       return { type, points: outerRing, holes: holeRings.filter((hole) => hole.length >= 3) };
     }
@@ -65,7 +77,8 @@ export function reduceDrawing(state: DrawingState, action: DrawingAction): Drawi
   const { shape, history } = state;
   if (action.type === 'undo') {
     return {
-      shape: history.at(-1) ?? { ...shape, points: shape.points.slice(0, -1) },
+      shape:
+        history.at(-1) ?? applyDrawingEdit(shape, { type: 'truncate', pointCount: shape.points.length - 1 }),
       history: history.slice(0, -1),
     };
   }
