@@ -81,6 +81,8 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: COLORS.chrome },
     ],
+    // A right-to-left layout swaps `left` and `right`, which would mirror the drag handles but not the map.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-status-bar', { style: 'light' }],
     './plugins/withoutBackgroundFetch',
   ],

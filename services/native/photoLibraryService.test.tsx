@@ -48,6 +48,8 @@ async function readPhoto(reference) {
 beforeEach(() => {
   createContainer();
   mockReadableAssetUris.clear();
+  getPermissionsAsync.mockResolvedValue({ status: 'undetermined' });
+  requestPermissionsAsync.mockClear();
 });
 afterEach(deleteContainer);
 
@@ -65,6 +67,12 @@ test.each([
     expect(await adapterMethod()).toBe(expectedAccess);
     expect(libraryFunction).toHaveBeenLastCalledWith(false, ['photo']);
   }
+});
+
+test('limited access is not requested again', async () => {
+  getPermissionsAsync.mockResolvedValue({ status: 'granted', accessPrivileges: 'limited' });
+  expect(await requestAccess()).toBe('limited');
+  expect(requestPermissionsAsync).not.toHaveBeenCalled();
 });
 
 test('the picker offers several images and returns none when canceled', async () => {

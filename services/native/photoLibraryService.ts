@@ -28,6 +28,10 @@ function convertPermissionToAccess({ status, accessPrivileges }: PermissionRespo
   return accessPrivileges === 'limited' ? 'limited' : status;
 }
 
+function getAccess(): Promise<PhotoAccess> {
+  return getPermissionsAsync(...READ_PERMISSION).then(convertPermissionToAccess);
+}
+
 /** The picker returns a bare identifier; `Asset` and expo-image take a URI. */
 function buildAssetUri(assetId: string): string {
   return Platform.OS === 'ios' ? `ph://${assetId}` : `content://media/external/images/media/${assetId}`;
@@ -55,8 +59,12 @@ async function createReference({ assetId, uri }: ImagePickerAsset): Promise<stri
 }
 
 export const photoLibraryService: PhotoLibrary = {
-  getAccess: () => getPermissionsAsync(...READ_PERMISSION).then(convertPermissionToAccess),
-  requestAccess: () => requestPermissionsAsync(...READ_PERMISSION).then(convertPermissionToAccess),
+  getAccess,
+  async requestAccess() {
+    // Under limited access, each Android request opens a second photo selection before the picker.
+    if ((await getAccess()) === 'limited') return 'limited';
+    return convertPermissionToAccess(await requestPermissionsAsync(...READ_PERMISSION));
+  },
   async pickPhotos() {
     const { assets } = await launchImageLibraryAsync({
       mediaTypes: ['images'],

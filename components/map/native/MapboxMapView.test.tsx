@@ -147,6 +147,16 @@ describe('imagery', () => {
     expectGridWithShapes();
   });
 
+  test('iOS receives the Mercator projection as a prop update after each style load', async () => {
+    await renderMap();
+    for (const mapStyle of ['field', 'terrain']) {
+      await updateProps({ mapStyle });
+      expect(getMapProps().projection).toBeUndefined();
+      emitStyleLoaded();
+      expect(getMapProps().projection).toBe('mercator');
+    }
+  });
+
   test('a loaded style is unaffected by tile errors and the timeout', async () => {
     await renderMap();
     emitStyleLoaded();
@@ -214,6 +224,7 @@ describe('input', () => {
 
   test('the map is north-up Mercator, with its logo and attribution above the panels', async () => {
     await renderMap({ bottomInset: 200, isDoubleTapZoomEnabled: false });
+    emitStyleLoaded();
     expect(getMapProps()).toMatchObject({
       projection: 'mercator',
       pitchEnabled: false,
@@ -242,6 +253,7 @@ test('the last camera move before the map is ready applies once, and later moves
     { zoom: 11, mode: 'None', duration: 0, centerCoordinate: expect.stringContaining('[15,48.2]') },
     { zoom: 12, mode: 'Ease', duration: 300 },
   ]);
+  expect(props.onCameraChange.mock.calls).toEqual([[{ ...CAMERA, zoom: 11 }, false]]);
 });
 
 test('only a source whose reference changed is serialized again', async () => {

@@ -1,7 +1,7 @@
 import { Camera as MapboxCamera, type MapState, MapView } from '@rnmapbox/maps';
 import type { Position } from 'geojson';
 import { Fragment, type ReactElement, useCallback, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import type { MapViewProps } from '@/components/map/mapViewContract';
 import { MAPBOX_ACCESS_TOKEN } from '@/config/mapbox';
@@ -54,7 +54,7 @@ export function MapboxMapView({
     isOnline,
     MAPBOX_ACCESS_TOKEN,
   );
-  const { cameraRef, initialStop, reportMapReady } = useMapboxCamera(ref, initialCamera);
+  const { cameraRef, initialStop, reportMapReady } = useMapboxCamera(ref, initialCamera, onCameraChange);
   const [gridShape, setGridShape] = useState(() => buildGridSource(initialCamera));
 
   useEffect(() => {
@@ -84,7 +84,8 @@ export function MapboxMapView({
       style={styles.map}
       styleURL={isGridStyle ? undefined : getStyleUrl(mapStyle)}
       styleJSON={isGridStyle ? GRID_STYLE_JSON : undefined}
-      projection="mercator"
+      // A style can declare a globe. iOS overrides it only on a prop update that follows the style's load.
+      projection={Platform.OS === 'ios' && status === 'loading' ? undefined : 'mercator'}
       // A TextureView lets overlays receive touches on Android.
       surfaceView={false}
       pitchEnabled={false}

@@ -1,7 +1,7 @@
 import type { Camera as MapboxCamera, CameraStop } from '@rnmapbox/maps';
 import { type Ref, type RefObject, useCallback, useImperativeHandle, useRef, useState } from 'react';
 
-import type { MapViewHandle } from '@/components/map/mapViewContract';
+import type { MapViewHandle, MapViewProps } from '@/components/map/mapViewContract';
 import type { Camera } from '@/src/types/settings';
 
 type CameraControl = {
@@ -20,7 +20,11 @@ function buildCameraStop({ center, zoom }: Camera, durationMs: number): CameraSt
   };
 }
 
-export function useMapboxCamera(handleRef: Ref<MapViewHandle>, initialCamera: Camera): CameraControl {
+export function useMapboxCamera(
+  handleRef: Ref<MapViewHandle>,
+  initialCamera: Camera,
+  onCameraChange: MapViewProps['onCameraChange'],
+): CameraControl {
   const [initialStop] = useState(() => buildCameraStop(initialCamera, 0));
   const cameraRef = useRef<MapboxCamera>(null);
   const isMapReadyRef = useRef(false);
@@ -39,9 +43,13 @@ export function useMapboxCamera(handleRef: Ref<MapViewHandle>, initialCamera: Ca
 
   const reportMapReady = useCallback(() => {
     isMapReadyRef.current = true;
-    if (pendingCameraRef.current) cameraRef.current?.setCamera(buildCameraStop(pendingCameraRef.current, 0));
+    const pendingCamera = pendingCameraRef.current;
+    if (!pendingCamera) return;
     pendingCameraRef.current = null;
-  }, []);
+    cameraRef.current?.setCamera(buildCameraStop(pendingCamera, 0));
+    // iOS subscribes to camera events asynchronously, and can drop the only event of this move.
+    onCameraChange(pendingCamera, false);
+  }, [onCameraChange]);
 
   return { cameraRef, initialStop, reportMapReady };
 }
