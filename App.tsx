@@ -3,12 +3,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider, Portal } from 'react-native-paper';
+import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { DoubleTapGuard } from '@/components/app/DoubleTapGuard';
 import { ErrorBoundary } from '@/components/app/ErrorBoundary';
 import { FeedbackProvider } from '@/components/app/FeedbackProvider';
 import { RuntimeGate } from '@/components/app/RuntimeGate';
+import { SheetHost } from '@/components/app/SheetHost';
 import type { MapViewComponent } from '@/components/map/mapViewContract';
 import { CommandRunnerProvider } from '@/screens/contexts/CommandRunnerContext';
 import { MapProviderContext } from '@/screens/contexts/MapProviderContext';
@@ -60,21 +62,23 @@ export function App({ runtime, MapView, defaultCamera = WORLD_CAMERA }: AppProps
       <SafeAreaProvider>
         <PaperProvider theme={PAPER_THEME}>
           <StatusBar style="light" />
-          <ErrorBoundary>
-            <RuntimeGate runtime={runtime}>
-              <MapProviderContext value={mapProvider}>
-                <NavigationContainer documentTitle={{ enabled: false }}>
-                  <FeedbackProvider>
-                    <CommandRunnerProvider>
-                      <Portal.Host>
-                        <RootNavigator />
-                      </Portal.Host>
-                    </CommandRunnerProvider>
-                  </FeedbackProvider>
-                </NavigationContainer>
-              </MapProviderContext>
-            </RuntimeGate>
-          </ErrorBoundary>
+          <DoubleTapGuard>
+            <ErrorBoundary>
+              <RuntimeGate runtime={runtime}>
+                <MapProviderContext value={mapProvider}>
+                  <NavigationContainer documentTitle={{ enabled: false }}>
+                    <FeedbackProvider>
+                      <CommandRunnerProvider>
+                        <SheetHost>
+                          <RootNavigator />
+                        </SheetHost>
+                      </CommandRunnerProvider>
+                    </FeedbackProvider>
+                  </NavigationContainer>
+                </MapProviderContext>
+              </RuntimeGate>
+            </ErrorBoundary>
+          </DoubleTapGuard>
         </PaperProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
 import type { DialogRequest } from '@/screens/contexts/FeedbackContext';
@@ -9,14 +9,17 @@ import { SPACING } from '@/src/styles/tokens';
 import { TextButton } from './AppButton';
 import { AppText } from './AppText';
 
+const MAX_DIALOG_WIDTH = 358;
+
 type AppDialogProps = { request: DialogRequest; onClose: () => void };
 
 export function AppDialog({
   request: { title, body, cancelLabel, actions },
   onClose,
 }: AppDialogProps): ReactElement {
+  const width = Math.min(MAX_DIALOG_WIDTH, useWindowDimensions().width - 2 * SPACING.lg);
   return (
-    <Dialog visible style={styles.dialog} onDismiss={onClose}>
+    <Dialog visible style={[styles.dialog, { width }]} onDismiss={onClose}>
       <View role="alertdialog" aria-label={title} style={styles.content}>
         <AppText role="heading" variant="title">
           {title}
@@ -42,7 +45,7 @@ export function AppDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: { width: '90%', maxWidth: 400, marginHorizontal: 0, alignSelf: 'center' },
+  dialog: { marginHorizontal: 0, alignSelf: 'center' },
   content: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.md, gap: SPACING.sm },
   actions: {
     flexDirection: 'row',

@@ -44,6 +44,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.full,
     backgroundColor: COLORS.accentTint,
   },
-  action: { minWidth: 220 },
+  action: { minWidth: 220, flexDirection: 'row' },
   body: { width: '100%', maxWidth: 320, marginBottom: SPACING.md },
 });

@@ -1,10 +1,11 @@
 import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform } from 'react-native';
 
 import { FeedbackContext, type DialogRequest, type Feedback } from '@/screens/contexts/FeedbackContext';
 
 import { AppDialog } from './AppDialog';
 import { AppSnackbar, type SnackbarMessage } from './AppSnackbar';
+import { CoveredContent } from './SheetHost';
 
 /** Hosts the app's one dialog and one snackbar, above every screen and sheet. */
 export function FeedbackProvider({ children }: PropsWithChildren): ReactElement {
@@ -14,8 +15,12 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactElement 
 
   const feedback = useMemo(
     (): Feedback => ({
-      showMessage: (text, undoCommand) =>
-        setMessage((previous) => ({ key: (previous?.key ?? 0) + 1, text, undoCommand })),
+      showMessage(text, undoCommand) {
+        Keyboard.dismiss();
+        // iOS has no live regions.
+        if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
+        setMessage((previous) => ({ key: (previous?.key ?? 0) + 1, text, undoCommand }));
+      },
       showDialog(request) {
         Keyboard.dismiss();
         setDialog(request);
@@ -31,7 +36,7 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactElement 
 
   return (
     <FeedbackContext value={feedback}>
-      {children}
+      <CoveredContent isCovered={dialog !== null}>{children}</CoveredContent>
       {message && (
         <AppSnackbar
           key={message.key}

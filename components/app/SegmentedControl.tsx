@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
   field: { gap: SPACING.xs + 2 },
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADII.control },
   segment: { flexGrow: 1, padding: 3, borderRadius: RADII.control },
-  thumb: { flexGrow: 1, paddingHorizontal: SPACING.xs, borderRadius: RADII.control - 2 },
+  thumb: { flexGrow: 1, borderRadius: RADII.control - 2 },
   label: { fontWeight: '500' },
   selectedLabel: { color: COLORS.white },
 });

@@ -20,6 +20,9 @@ export function describeTextError(
     : undefined;
 }
 
+const LONG_TEXT_LENGTH = 80;
+const MAX_INPUT_HEIGHT = 140;
+
 type TextFieldProps = TextInputProps & { label: string; error?: string };
 
 /** A labeled input for sheets, with its error below it. */
@@ -37,7 +40,10 @@ export function TextField({ label, error, ...inputProps }: TextFieldProps): Reac
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={COLORS.mutedOnDark}
           selectionColor={COLORS.accentOnDark}
-          style={styles.input}
+          style={[
+            styles.input,
+            inputProps.multiline && (inputProps.value?.length ?? 0) > LONG_TEXT_LENGTH && styles.longInput,
+          ]}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           {...inputProps}
@@ -66,10 +72,11 @@ const styles = StyleSheet.create({
   field: { gap: SPACING.xs },
   focused: { borderColor: COLORS.accentOnDark },
   invalid: { borderColor: COLORS.dangerOnDark },
+  longInput: { height: MAX_INPUT_HEIGHT, textAlignVertical: 'top' },
   // The input extends up behind the label, so that a tap anywhere in the frame focuses it.
   input: {
     minHeight: SIZES.touchTarget,
-    maxHeight: 120,
+    maxHeight: MAX_INPUT_HEIGHT,
     marginTop: -SPACING.lg,
     padding: 0,
     borderTopWidth: SPACING.lg,

@@ -4,11 +4,13 @@ import { TouchableRipple } from 'react-native-paper';
 
 import { SIZES } from '@/src/styles/tokens';
 
+import { useBlockSecondTap } from './DoubleTapGuard';
 import { usePalette } from './palette';
 
 export type TouchableProps = AccessibilityProps & {
   onPress: () => void;
-  onLongPress?: () => void;
+  /** Allows quick repeated presses, which are otherwise taken for a double tap. */
+  isRepeatable?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 };
@@ -17,9 +19,12 @@ export type TouchableProps = AccessibilityProps & {
 export function Touchable({
   children,
   style,
+  isRepeatable,
+  onPress,
   ...touchableProps
 }: PropsWithChildren<TouchableProps>): ReactElement {
   const { ripple } = usePalette();
+  const blockSecondTap = useBlockSecondTap();
   return (
     <TouchableRipple
       borderless
@@ -27,6 +32,10 @@ export function Touchable({
       rippleColor={ripple}
       underlayColor={ripple}
       style={[styles.target, style, touchableProps.disabled && styles.disabled]}
+      onPress={(event) => {
+        if (!isRepeatable) blockSecondTap?.(event);
+        onPress();
+      }}
       {...touchableProps}
     >
       <>{children}</>

@@ -1,5 +1,5 @@
-import { createContext, useContext, type ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { createContext, useContext, type ComponentPropsWithRef, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { COLORS } from '@/src/styles/tokens';
 
@@ -39,7 +39,7 @@ export function usePalette(): Palette {
 }
 
 /** A view with a dark background, on which text, icons and controls use the dark palette. */
-export function DarkSurface(viewProps: ViewProps): ReactElement {
+export function DarkSurface(viewProps: ComponentPropsWithRef<typeof View>): ReactElement {
   return (
     <PaletteContext value={DARK_PALETTE}>
       <View {...viewProps} />

@@ -9,7 +9,7 @@ import type { ImageryStatus } from '@/src/types/map';
 import type { Measurement } from '@/src/types/measurement';
 
 import { useMapController, useMapState } from './mapHooks';
-import { OfflineBanner } from './OfflineBanner';
+import { OFFLINE_BANNER_INSET, OfflineBanner } from './OfflineBanner';
 import { useFollowLocation } from './useFollowLocation';
 import { useInitialCamera } from './useInitialCamera';
 import { useMapSources } from './useMapSources';
@@ -30,7 +30,7 @@ export const MapCanvas = memo(function MapCanvas({
 }: MapCanvasProps): ReactElement {
   const { connectivity, location } = useRuntime();
   const { MapView } = useMapProvider();
-  const { attachView, handleTap, handleCameraChange } = useMapController();
+  const { attachView, handleTap, handleCameraChange, updateState } = useMapController();
   const { isOnline } = useObservable(connectivity);
   const [imageryStatus, setImageryStatus] = useState<ImageryStatus>('loading');
   const mapStyle = useAppSelector((state) => state.settings.mapStyle);
@@ -39,6 +39,8 @@ export const MapCanvas = memo(function MapCanvas({
   const bottomInset = useMapState('bottomInset');
   useEffect(() => location.retainWatcher(), [location]);
   useFollowLocation();
+  const isOffline = !isOnline || imageryStatus === 'unavailable';
+  useEffect(() => updateState({ topInset: isOffline ? OFFLINE_BANNER_INSET : 0 }), [isOffline, updateState]);
 
   return (
     <>
@@ -56,7 +58,7 @@ export const MapCanvas = memo(function MapCanvas({
           onImageryStatusChange={setImageryStatus}
         />
       </View>
-      {(!isOnline || imageryStatus === 'unavailable') && <OfflineBanner />}
+      {isOffline && <OfflineBanner />}
     </>
   );
 });

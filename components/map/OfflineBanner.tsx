@@ -7,6 +7,9 @@ import { translate } from '@/src/i18n/translate';
 import { commonStyles } from '@/src/styles/commonStyles';
 import { COLORS, RADII, SPACING } from '@/src/styles/tokens';
 
+/** The height at the top of the map that the banner needs, with a margin. */
+export const OFFLINE_BANNER_INSET = 58;
+
 export function OfflineBanner(): ReactElement {
   return (
     <View role="status" style={[commonStyles.row, styles.banner]}>

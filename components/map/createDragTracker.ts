@@ -15,6 +15,7 @@ type DragTracker = {
 export function createDragTracker({ getViewport, releaseCamera }: MapController): DragTracker {
   let offset = [0, 0];
   let frameId = 0;
+  let latestPointer: Pointer;
 
   function convertPointer({ absoluteX, absoluteY }: Pointer): Coordinate {
     return createScreenProjection(getViewport()).unproject([absoluteX + offset[0], absoluteY + offset[1]]);
@@ -27,11 +28,16 @@ export function createDragTracker({ getViewport, releaseCamera }: MapController)
       offset = [x - absoluteX, y - absoluteY];
     },
     updateDrag(pointer, onDrag) {
-      cancelAnimationFrame(frameId);
-      frameId = requestAnimationFrame(() => onDrag(convertPointer(pointer)));
+      latestPointer = pointer;
+      // Android delivers a move before each frame's callbacks, so rescheduling would never let one run.
+      frameId ||= requestAnimationFrame(() => {
+        frameId = 0;
+        onDrag(convertPointer(latestPointer));
+      });
     },
     endDrag(pointer) {
       cancelAnimationFrame(frameId);
+      frameId = 0;
       return convertPointer(pointer);
     },
   };

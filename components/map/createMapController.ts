@@ -15,8 +15,13 @@ const FIT_PADDING_FRACTION = 0.14;
 
 export type FollowMode = 'off' | 'once' | 'continuous';
 
-/** `camera` is the last camera at rest. `bottomInset` is the height that panels cover. */
-export type MapState = Viewport & { bottomInset: number; followMode: FollowMode; activeFeatures: FeatureSet };
+/** `camera` is the last camera at rest. The insets are the heights that the banner and the panels cover. */
+export type MapState = Viewport & {
+  topInset: number;
+  bottomInset: number;
+  followMode: FollowMode;
+  activeFeatures: FeatureSet;
+};
 
 type CameraTarget = (size: Size, insets: Insets) => Camera;
 
@@ -42,6 +47,7 @@ export function createMapController(initialCamera: Camera): MapController {
   const state = createObservable<MapState>({
     camera: initialCamera,
     size: { width: 0, height: 0 },
+    topInset: 0,
     bottomInset: 0,
     followMode: 'off',
     activeFeatures: NO_FEATURES,
@@ -54,14 +60,14 @@ export function createMapController(initialCamera: Camera): MapController {
 
   function applyTarget(nextTarget: CameraTarget | null): void {
     target = nextTarget;
-    const { size, bottomInset } = state.getValue();
+    const { size, topInset, bottomInset } = state.getValue();
     if (!target || size.height === 0) return;
     const padding = Math.min(
       MAX_FIT_PADDING_PX,
       FIT_PADDING_FRACTION * Math.min(size.width, Math.max(0, size.height - bottomInset)),
     );
     const nextCamera = target(size, {
-      top: padding,
+      top: Math.max(padding, topInset),
       right: padding,
       bottom: Math.min(size.height, bottomInset) + padding,
       left: padding,
@@ -72,7 +78,7 @@ export function createMapController(initialCamera: Camera): MapController {
 
   function updateState(changes: Partial<MapState>): void {
     state.setValue({ ...state.getValue(), ...changes });
-    if ('size' in changes || 'bottomInset' in changes) applyTarget(target);
+    if ('size' in changes || 'topInset' in changes || 'bottomInset' in changes) applyTarget(target);
   }
 
   function releaseCamera(): void {

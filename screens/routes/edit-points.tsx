@@ -36,7 +36,7 @@ function EditPoints({ measurement }: { measurement: Measurement }): ReactElement
   useCloseScreenWhen(isSaved);
 
   function saveShape(): void {
-    if (drawing.hasEdits)
+    if (drawing.shape !== measurement)
       showMessage(
         translate('drawing.pointsUpdated'),
         measurements.updateShape(measurement.id, drawing.shape),

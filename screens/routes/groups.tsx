@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { AppButton } from '@/components/app/AppButton';
 import { AppHeader, BackButton } from '@/components/app/AppHeader';
 import { AppText } from '@/components/app/AppText';
+import { BottomPanel } from '@/components/app/BottomPanel';
 import { GroupFormSheet } from '@/components/app/groups/GroupFormSheet';
 import { GroupRow } from '@/components/app/groups/GroupRow';
 import { Screen, ScrollPage } from '@/components/app/Screen';
@@ -10,6 +11,7 @@ import { groupMeasurements } from '@/src/domain/measurements/groupMeasurements';
 import { useAppSelector } from '@/src/hooks/useAppSelector';
 import { translate } from '@/src/i18n/translate';
 import { selectMeasurements } from '@/src/store/selectors';
+import { commonStyles } from '@/src/styles/commonStyles';
 import type { Group } from '@/src/types/measurement';
 
 export function GroupsScreen(): ReactElement {
@@ -31,8 +33,10 @@ export function GroupsScreen(): ReactElement {
             onEdit={() => setForm({ group: section.group })}
           />
         ))}
-        <AppButton label={translate('groups.create')} icon="add" onPress={() => setForm({})} />
       </ScrollPage>
+      <BottomPanel style={commonStyles.page}>
+        <AppButton label={translate('groups.create')} icon="add" onPress={() => setForm({})} />
+      </BottomPanel>
       {form && <GroupFormSheet group={form.group} onSaved={closeForm} onClose={closeForm} />}
     </Screen>
   );

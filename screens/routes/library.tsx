@@ -97,7 +97,7 @@ export function LibraryScreen(): ReactElement {
       )}
       {selection.isActive && (
         <BatchBar
-          selected={sorted.filter((measurement) => selection.includesAll([measurement]))}
+          selected={matches.filter((measurement) => selection.includesAll([measurement]))}
           onDone={selection.endSelection}
         />
       )}

@@ -1,3 +1,4 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { HeaderBar } from '@/components/app/AppHeader';
@@ -11,8 +12,9 @@ import { useAppSelector } from '@/src/hooks/useAppSelector';
 import { translate } from '@/src/i18n/translate';
 import { selectMeasurements } from '@/src/store/selectors';
 import { SIZES } from '@/src/styles/tokens';
+import type { TabParameters } from '@/src/types/navigation';
 
-export function MapScreen(): ReactElement {
+export function MapScreen({ route }: BottomTabScreenProps<TabParameters, 'Map'>): ReactElement {
   const measurements = useAppSelector(selectMeasurements);
   const search = usePlaceSearch();
   return (
@@ -28,7 +30,7 @@ export function MapScreen(): ReactElement {
         />
       </HeaderBar>
       <MapSurface isCameraStored measurements={measurements}>
-        <BrowseMode measurements={measurements} search={search} />
+        <BrowseMode measurements={measurements} search={search} fittedId={route.params?.fittedId} />
       </MapSurface>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { AppHeader, BackButton } from '@/components/app/AppHeader';
+import { AppHeader, BackButton, HeaderButton } from '@/components/app/AppHeader';
 import { AppIcon } from '@/components/app/AppIcon';
 import { DraftEditor } from '@/components/app/drawing/DraftEditor';
 import { PausedMode } from '@/components/app/recording/PausedMode';
@@ -25,10 +25,11 @@ export function MeasureScreen({ route, navigation }: ScreenProps<'Measure'>): Re
   const draft = useObservable(drafts.view);
   const measurements = useAppSelector(selectMeasurements);
   const [isSaving, setIsSaving] = useState(route.params.isSaving);
+  const [draftId] = useState(draft?.id);
   useLeaveDraftGuard(draft);
   useEffect(() => {
-    if (!draft) navigation.popTo('Tabs', { screen: 'Map' });
-  }, [draft, navigation]);
+    if (!draft) navigation.popTo('Tabs', { screen: 'Map', params: { fittedId: draftId } });
+  }, [draft, draftId, navigation]);
   if (!draft) return <Screen />;
 
   const { status, type } = draft;
@@ -43,7 +44,17 @@ export function MeasureScreen({ route, navigation }: ScreenProps<'Measure'>): Re
       <AppHeader
         title={translate(status === 'idle' ? `drawing.titles.${type}` : `recording.titles.${status}`)}
         titleIndicator={status === 'recording' && <AppIcon name="ellipse" size={12} tone="danger" />}
-        left={<BackButton isClose />}
+        left={
+          isSaving ? (
+            <HeaderButton
+              label={translate('common.back')}
+              icon="chevron-back"
+              onPress={() => setIsSaving(false)}
+            />
+          ) : (
+            <BackButton isClose />
+          )
+        }
       />
       <MapSurface isCameraStored isDrawing={status !== 'recording'} measurements={measurements}>
         {status === 'recording' && <RecordingMode draft={draft} onFinish={finishWalk} />}

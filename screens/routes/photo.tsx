@@ -47,12 +47,14 @@ export function PhotoScreen({ route: { params } }: ScreenProps<'Photo'>): ReactE
             <ButtonRow>
               <AppButton
                 isSecondary
+                isRepeatable
                 label={translate('photos.previous')}
                 disabled={index === 0}
                 onPress={() => setRequestedIndex(index - 1)}
               />
               <AppButton
                 isSecondary
+                isRepeatable
                 label={translate('photos.next')}
                 disabled={index === photos.length - 1}
                 onPress={() => setRequestedIndex(index + 1)}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppHeader } from '@/components/app/AppHeader';
 import { AppText } from '@/components/app/AppText';
@@ -13,6 +13,7 @@ import { useRuntime } from '@/screens/contexts/RuntimeContext';
 import { useSettings } from '@/src/hooks/useSettings';
 import { translate } from '@/src/i18n/translate';
 import { commonStyles } from '@/src/styles/commonStyles';
+import { SPACING } from '@/src/styles/tokens';
 import { MAP_STYLES, UNIT_SYSTEMS } from '@/src/types/settings';
 
 export function SettingsScreen(): ReactElement {
@@ -23,7 +24,7 @@ export function SettingsScreen(): ReactElement {
       <AppHeader title={translate('common.tabs.Settings')} />
       <ScrollPage>
         <Card title={translate('settings.display')}>
-          <View style={cardStyles.section}>
+          <View style={[cardStyles.section, styles.unitsSection]}>
             <SegmentedField
               label={translate('settings.unitSystem')}
               options={UNIT_SYSTEMS}
@@ -55,3 +56,6 @@ export function SettingsScreen(): ReactElement {
     </Screen>
   );
 }
+
+// Six touch targets must fit in one row on the narrowest phone.
+const styles = StyleSheet.create({ unitsSection: { paddingHorizontal: SPACING.sm + 2 } });

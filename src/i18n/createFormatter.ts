@@ -70,10 +70,14 @@ export function createFormatter(locale: string, { areaUnit, lengthUnit }: Displa
 
   function formatFigure(siValue: number, preferredUnit: Unit): Figure {
     const unit = selectReadableUnit(siValue, preferredUnit);
+    const companionUnit = getCompanionUnit(unit);
     return {
       value: decimalFormat.format(convertToUnit(siValue, unit)),
       unit: getSymbol(unit),
-      companion: formatInUnit(siValue, getCompanionUnit(unit)),
+      companion:
+        selectReadableUnit(siValue, companionUnit) === companionUnit
+          ? formatInUnit(siValue, companionUnit)
+          : '',
     };
   }
 

@@ -62,15 +62,16 @@ function createShapeLayers(source: MapSourceId, lineWidth: number, fillOpacity: 
       paint: { 'circle-color': ['get', 'color'], 'circle-opacity': 0.3, 'circle-radius': 18 },
     },
     {
+      // Larger than the location dot, which covers a marker placed by GPS.
       id: `${source}-marker`,
       source,
       type: 'circle',
       filter: createRoleFilter('marker'),
       paint: {
         'circle-color': COLORS.white,
-        'circle-radius': 3.5,
+        'circle-radius': 5,
         'circle-stroke-color': ['get', 'color'],
-        'circle-stroke-width': 5.5,
+        'circle-stroke-width': 8,
       },
     },
     {
@@ -100,7 +101,7 @@ function createLabelLayer(source: MapSourceId): MapLayer {
       'text-size': 13,
       'text-max-width': 14,
       'text-anchor': ['get', 'anchor'],
-      'text-radial-offset': 0.9,
+      'text-radial-offset': 1.1,
       'symbol-sort-key': ['get', 'priority'],
     },
     paint: { 'text-color': COLORS.white, 'text-halo-color': COLORS.ink, 'text-halo-width': 1.5 },

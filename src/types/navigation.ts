@@ -1,9 +1,14 @@
 import type { GatedAction } from './entitlement';
 
-export type TabParameters = { Map: undefined; Library: undefined; Settings: undefined };
+/** The Map fits its camera to the measurement `fittedId`, if that exists. */
+export type TabParameters = {
+  Map: { fittedId?: string } | undefined;
+  Library: undefined;
+  Settings: undefined;
+};
 
 export type StackParameters = {
-  Tabs: { screen: keyof TabParameters } | undefined;
+  Tabs: { screen: keyof TabParameters; params?: TabParameters['Map'] } | undefined;
   Measure: { isSaving: boolean };
   Detail: { measurementId: string };
   EditPoints: { measurementId: string };

@@ -21,7 +21,8 @@ test('acceptance 2: a drawn 100 m square is 1 ha and 400 m, and appears in the L
   await expect(app.getCell('Perimeter')).toHaveText(/^(39[7-9]|40[0-2])\.\d\d m$/);
   await app.map.expectRendered('activeLabels-text', { text: expect.stringMatching(/^(99|100)\.\d\d m$/) });
   await app.tapButtons('Save');
-  await app.getControl('textbox', 'Name').pressSequentially('Field A');
+  await app.fillField('Name', '');
+  await app.page.keyboard.type('Field A');
   await app.tapButtons('Save');
   await app.openTab('Library');
   await expect(app.getButton('Field A')).toContainText(/(0\.99|1\.0[01]) ha/);
@@ -92,6 +93,15 @@ test('G3: a double tap and a tap on the first vertex add no duplicate', async ({
   await app.tapButtons('Save');
   await app.saveAs('Square');
   expect((await app.listStoredRecords())[0].points).toHaveLength(4);
+});
+
+test('the second half of a double tap on a button adds no vertex', async ({ app, page }) => {
+  await app.launchApp();
+  await app.startDrawing();
+  await app.map.tapOffsets(A, B, C, D, D);
+  await app.feedFixes(createFixes([[50, 120]]));
+  await app.getButton('Delete point').dblclick({ position: { x: 75, y: 20 } });
+  await expect(page.getByRole('button', { name: /^Point \d$/ })).toHaveCount(3);
 });
 
 test('G6: a tap on a saved shape adds a vertex, which snaps to its corners and edges', async ({ app }) => {

@@ -39,6 +39,8 @@ test('G8: typed coordinates move the map offline, and an impossible latitude get
   await expect(app.getText(/^Latitude must be between/)).toBeVisible();
   await app.searchPlace('47°12’14.8”N 16°01’21.4”E');
   await app.map.expectRendered('activeLabels-text', { text: '47.20411, 16.02261' });
+  await app.tapButtons('New', 'Marker');
+  await expect(app.getMainFigure()).toHaveText('47.20411, 16.02261');
 });
 
 test('search lists places, has a no-results state and ignores a superseded response', async ({

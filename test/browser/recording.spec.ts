@@ -150,7 +150,7 @@ test('G6, R16, R17: a tap adds a corner only while paused, and a finished walk c
   await app.walkOffsets(...SQUARE_LAP_OFFSETS.slice(0, 3));
   await app.map.tapOffsets([30, 100]);
   await app.tapButtons('Finish');
-  await app.closeSheet();
+  await app.tapButtons('Back');
   await expect(app.getMainFigure()).toHaveText('0.50 ha');
   await app.tapButtons('Save');
   await app.continueWalk('Keep walking');

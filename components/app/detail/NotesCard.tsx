@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useCommandRunner } from '@/screens/contexts/CommandRunnerContext';
 import { useRuntime } from '@/screens/contexts/RuntimeContext';
@@ -12,6 +11,7 @@ import type { Measurement } from '@/src/types/measurement';
 import { AppText } from '../AppText';
 import { ColorSwatch } from '../badges';
 import { Card, CardRow, cardStyles } from '../Card';
+import { CollapsibleText } from './CollapsibleText';
 import { GroupField } from '../groups/GroupField';
 import { GroupPickerSheet } from '../groups/GroupPickerSheet';
 
@@ -56,9 +56,7 @@ export function NotesCard({
         {description === '' ? (
           <CardRow label={translate('detail.addNotes')} icon="create-outline" onPress={onEdit} />
         ) : (
-          <View style={cardStyles.section}>
-            <AppText selectable>{description}</AppText>
-          </View>
+          <CollapsibleText text={description} />
         )}
       </Card>
       {isPickingGroup && (

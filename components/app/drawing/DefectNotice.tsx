@@ -5,10 +5,6 @@ import type { ShapeDefect } from '@/src/types/geometry';
 
 import { Notice } from '../Notice';
 
-export function describeBlockedSave({ reason }: ShapeDefect): string {
-  return translate('drawing.notSaved', { remedy: translate(`drawing.remedies.${reason}`) });
-}
-
 type DefectNoticeProps = { defect: ShapeDefect } & Pick<ComponentProps<typeof Notice>, 'action'>;
 
 export function DefectNotice({ defect: { reason }, action }: DefectNoticeProps): ReactElement {

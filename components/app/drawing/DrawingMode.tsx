@@ -17,7 +17,7 @@ import { AppText } from '../AppText';
 import { MainFigure, ReadoutCard, ReadoutCells } from '../Readout';
 import { LocationAccessNotice } from '../recording/LocationAccessNotice';
 import { formatShapeFigure, listShapeCells } from '../shapeReadout';
-import { DefectNotice, describeBlockedSave } from './DefectNotice';
+import { DefectNotice } from './DefectNotice';
 import { DrawingToolbar } from './DrawingToolbar';
 import type { DrawingHistory } from './useDrawingHistory';
 import { useTapToAdd } from './useTapToAdd';
@@ -105,7 +105,7 @@ export function DrawingMode({
             label={translate('common.save')}
             icon="checkmark"
             disabled={isIncomplete}
-            onPress={() => (defect ? showMessage(describeBlockedSave(defect)) : onSave())}
+            onPress={() => (defect ? showMessage(translate('drawing.notSaved')) : onSave())}
           />
         </ReadoutCard>
       </MapPanel>

@@ -56,6 +56,7 @@ export function DrawingToolbar({
       <ToolbarButton
         label={translate('common.undo')}
         icon="arrow-undo"
+        isRepeatable
         disabled={!hasEdits && (isEmpty || !isDraft)}
         onPress={() => dispatchAction({ type: 'undo' })}
       />

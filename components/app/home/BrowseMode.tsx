@@ -27,26 +27,28 @@ import { useNewMeasurement } from './useNewMeasurement';
 import type { PlaceSearch } from './usePlaceSearch';
 
 const SEARCH_RESULT_ZOOM = 15.5;
+const FITTED_ZOOM_OFFSET = -0.3;
+
+type BrowseModeProps = { measurements: Measurement[]; search: PlaceSearch; fittedId: string | undefined };
 
 /** The Map tab's mode: a tap opens a measurement, and a pending draft is shown and offered. */
-export function BrowseMode({
-  measurements,
-  search,
-}: {
-  measurements: Measurement[];
-  search: PlaceSearch;
-}): ReactElement {
+export function BrowseMode({ measurements, search, fittedId }: BrowseModeProps): ReactElement {
+  const { drafts, store } = useRuntime();
   const navigation = useAppNavigation();
   const formatter = useFormatter();
   const isFocused = useIsFocused();
-  const { centerOn, releaseCamera } = useMapController();
-  const draft = useObservable(useRuntime().drafts.view, (view) => (view?.track && isFocused ? view : null));
+  const { centerOn, fitPoints, releaseCamera } = useMapController();
+  const draft = useObservable(drafts.view, (view) => (view?.track && isFocused ? view : null));
   const styleName = translate(`map.styles.${useAppSelector((state) => state.settings.mapStyle)}`);
   const [isChoosingStyle, setIsChoosingStyle] = useState(false);
-  const { startNewMeasurement, typePicker } = useNewMeasurement();
   const locateUser = useLocateUser('once');
   const place = search.state.status === 'selected' ? search.state.place : null;
+  const { startNewMeasurement, typePicker } = useNewMeasurement(place);
 
+  useEffect(() => {
+    const measurement = fittedId === undefined ? undefined : store.getState().measurements[fittedId];
+    if (measurement) fitPoints(measurement.points, FITTED_ZOOM_OFFSET);
+  }, [fittedId, fitPoints, store]);
   useEffect(() => {
     if (!place) return;
     releaseCamera();

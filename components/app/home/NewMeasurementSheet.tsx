@@ -3,16 +3,20 @@ import type { ReactElement } from 'react';
 import { useCommandRunner } from '@/screens/contexts/CommandRunnerContext';
 import { useRuntime } from '@/screens/contexts/RuntimeContext';
 import { FREE_MEASUREMENT_LIMIT } from '@/src/constants/limits';
+import { createManualPoint } from '@/src/domain/geometry/points';
 import { useAppNavigation } from '@/src/hooks/useAppNavigation';
 import { useIsLocked } from '@/src/hooks/useEntitlement';
 import { translate } from '@/src/i18n/translate';
-import { MEASUREMENT_TYPES, type MeasurementType } from '@/src/types/geometry';
+import { MEASUREMENT_TYPES, type Coordinate, type MeasurementType } from '@/src/types/geometry';
 
 import { AppSheet } from '../AppSheet';
 import { Notice } from '../Notice';
 import { OptionRow } from '../OptionRow';
 
-export function NewMeasurementSheet({ onClose }: { onClose: () => void }): ReactElement {
+/** A new marker starts at `markerCoordinate`, the place that the user searched for. */
+type NewMeasurementSheetProps = { markerCoordinate: Coordinate | null; onClose: () => void };
+
+export function NewMeasurementSheet({ markerCoordinate, onClose }: NewMeasurementSheetProps): ReactElement {
   const { drafts } = useRuntime();
   const { runCommand } = useCommandRunner();
   const navigation = useAppNavigation();
@@ -20,6 +24,8 @@ export function NewMeasurementSheet({ onClose }: { onClose: () => void }): React
 
   function startDraft(type: MeasurementType): void {
     drafts.startDraft(type);
+    if (type === 'marker' && markerCoordinate)
+      drafts.replaceShape({ points: [createManualPoint(markerCoordinate)] });
     onClose();
     navigation.navigate('Measure', { isSaving: false });
   }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { OFFLINE_BANNER_INSET } from '@/components/map/OfflineBanner';
 import { formatCoordinate } from '@/src/i18n/createFormatter';
 import { translate } from '@/src/i18n/translate';
 import { LIST_KEYBOARD_OPTIONS } from '@/src/keyboard/keyboardPolicy';
@@ -11,14 +12,23 @@ import { OptionRow } from '../OptionRow';
 import { DarkSurface } from '../palette';
 import type { PlaceSearch } from './usePlaceSearch';
 
-export function SearchResults({ search: { state, selectPlace } }: { search: PlaceSearch }): ReactElement {
+export function SearchResults({
+  search: { state, selectPlace, submitQuery },
+}: {
+  search: PlaceSearch;
+}): ReactElement {
   return (
     <DarkSurface style={[styles.panel, state.status === 'failed' && styles.belowBanner]}>
       {state.status === 'searching' && (
         <Notice icon="search" tone="muted" title={translate('map.searching')} />
       )}
       {state.status === 'failed' && (
-        <Notice icon="warning" title={state.message} body={translate('map.coordinatesHint')} />
+        <Notice
+          icon="warning"
+          title={state.message}
+          body={translate('map.coordinatesHint')}
+          action={{ label: translate('common.tryAgain'), onPress: submitQuery }}
+        />
       )}
       {state.status === 'found' && state.places.length === 0 && (
         <Notice
@@ -59,6 +69,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   // A failed search leaves the Offline banner visible.
-  belowBanner: { top: 56 },
+  belowBanner: { top: OFFLINE_BANNER_INSET },
   list: { gap: SPACING.xs },
 });

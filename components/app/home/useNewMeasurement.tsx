@@ -5,12 +5,16 @@ import { useRuntime } from '@/screens/contexts/RuntimeContext';
 import { hasUnsavedWork } from '@/src/domain/recording/draftView';
 import { useAppNavigation } from '@/src/hooks/useAppNavigation';
 import { translate } from '@/src/i18n/translate';
+import type { Coordinate } from '@/src/types/geometry';
 
 import { NewMeasurementSheet } from './NewMeasurementSheet';
 import { useConfirmDiscardDraft } from '../recording/useDraftDialogs';
 
 /** The New action: the type picker, after the user has dealt with any pending draft. */
-export function useNewMeasurement(): { startNewMeasurement: () => void; typePicker: ReactNode } {
+export function useNewMeasurement(markerCoordinate: Coordinate | null = null): {
+  startNewMeasurement: () => void;
+  typePicker: ReactNode;
+} {
   const { drafts } = useRuntime();
   const { showDialog } = useFeedback();
   const navigation = useAppNavigation();
@@ -18,7 +22,9 @@ export function useNewMeasurement(): { startNewMeasurement: () => void; typePick
   const [isPickingType, setIsPickingType] = useState(false);
 
   return {
-    typePicker: isPickingType && <NewMeasurementSheet onClose={() => setIsPickingType(false)} />,
+    typePicker: isPickingType && (
+      <NewMeasurementSheet markerCoordinate={markerCoordinate} onClose={() => setIsPickingType(false)} />
+    ),
     startNewMeasurement() {
       if (!hasUnsavedWork(drafts.view.getValue())) return setIsPickingType(true);
       showDialog({

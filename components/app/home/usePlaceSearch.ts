@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 
 import { useRuntime } from '@/screens/contexts/RuntimeContext';
 import { describeFailure } from '@/services/commandErrors';
@@ -25,6 +26,8 @@ export function usePlaceSearch(): PlaceSearch {
   const { services } = useRuntime();
   const [query, setQuery] = useState('');
   const [state, setState] = useState<SearchState>({ status: 'idle' });
+
+  useFocusEffect(useCallback(() => () => setState({ status: 'idle' }), []));
 
   async function submitQuery(): Promise<void> {
     if (query.trim() === '') return;

@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { Measurement } from '@/src/types/measurement';
 
@@ -31,7 +32,10 @@ export function useBatchSelection(): BatchSelection {
       includesAll: (measurements) =>
         measurements.length > 0 && measurements.every(({ id }) => selectedIds?.has(id)),
       toggleMeasurements,
-      startSelection: () => setSelectedIds(new Set()),
+      startSelection() {
+        Keyboard.dismiss();
+        setSelectedIds(new Set());
+      },
       endSelection: () => setSelectedIds(null),
     }),
     [selectedIds, toggleMeasurements],

@@ -22,12 +22,13 @@ export function LocationAccessNotice({ isBrief, isWalking }: LocationAccessNotic
   if (access === null || access === 'granted' || (isBrief && canPrompt)) return null;
 
   const problem = isWalking && (access === 'denied' || canPrompt) ? 'revoked' : access;
+  const remedy = isWalking && problem === 'servicesOff' ? 'servicesOffDuringWalk' : problem;
   return (
     <Notice
       icon={problem === 'undetermined' ? 'gpsPoint' : 'gpsOff'}
       tone={problem === 'undetermined' ? 'accent' : 'warning'}
       title={translate(`location.titles.${problem}`)}
-      body={isBrief ? undefined : translate(`location.remedies.${problem}`)}
+      body={isBrief ? undefined : translate(`location.remedies.${remedy}`)}
       action={{
         label: translate(canPrompt ? 'location.allow' : 'common.openSettings'),
         onPress: () => runCommand(canPrompt ? location.requestAccess : location.openAccessSettings),

@@ -33,7 +33,10 @@ function PausedControls({
   const { shape, hasEdits, dispatchAction } = drawing;
   useInitialFit(shape.points.length >= MIN_FITTED_POINT_COUNT ? shape.points : [], ZOOM_OFFSET);
   useTapToAdd(drawing, snapTargets);
-  useActiveFeatures(useMemo(() => buildWalkFeatures(shape, formatter), [shape, formatter]));
+  const lapPointCount = draft.type === 'area' ? draft.track?.lapEnd?.pointCount : undefined;
+  useActiveFeatures(
+    useMemo(() => buildWalkFeatures(shape, formatter, lapPointCount), [shape, formatter, lapPointCount]),
+  );
   return (
     <MapPanel>
       <RecordingNotice draft={draft} />
@@ -41,6 +44,7 @@ function PausedControls({
         <ToolbarButton
           label={translate('common.undo')}
           icon="arrow-undo"
+          isRepeatable
           disabled={!hasEdits && shape.points.length === 0}
           onPress={() => dispatchAction({ type: 'undo' })}
         />

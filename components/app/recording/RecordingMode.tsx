@@ -14,7 +14,10 @@ export function RecordingMode({ draft, onFinish }: { draft: DraftView; onFinish:
   const formatter = useFormatter();
   const { updateState, releaseCamera } = useMapController();
   const { shape } = resolveDraft(draft);
-  useActiveFeatures(useMemo(() => buildWalkFeatures(shape, formatter), [shape, formatter]));
+  const lapPointCount = draft.type === 'area' ? draft.track?.lapEnd?.pointCount : undefined;
+  useActiveFeatures(
+    useMemo(() => buildWalkFeatures(shape, formatter, lapPointCount), [shape, formatter, lapPointCount]),
+  );
   useLayoutEffect(() => {
     updateState({ followMode: 'continuous' });
     return releaseCamera;

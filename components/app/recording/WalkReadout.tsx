@@ -14,18 +14,6 @@ import { formatShapeFigure, listShapeCells } from '../shapeReadout';
 
 const CLOCK_INTERVAL_MS = 250;
 
-/** Pause takes the position of Resume, so the second half of a double tap would pause the walk again. */
-const DOUBLE_TAP_WINDOW_MS = 600;
-
-function useIsInDoubleTapWindow(): boolean {
-  const [isInWindow, setIsInWindow] = useState(true);
-  useEffect(() => {
-    const timerId = setTimeout(() => setIsInWindow(false), DOUBLE_TAP_WINDOW_MS);
-    return () => clearTimeout(timerId);
-  }, []);
-  return isInWindow;
-}
-
 function useElapsedText(): string {
   const { recording, services } = useRuntime();
   const [elapsedText, setElapsedText] = useState(() => formatDuration(recording.getElapsedMs()));
@@ -43,7 +31,6 @@ export function WalkReadout({ draft, onFinish }: { draft: DraftView; onFinish: (
   const { recording } = useRuntime();
   const { runCommand } = useCommandRunner();
   const formatter = useFormatter();
-  const isInDoubleTapWindow = useIsInDoubleTapWindow();
   const isGpsBlocked = useIsGpsBlocked();
   const { shape } = resolveDraft(draft);
   const values = useMemo(() => computeLiveValues(draft), [draft]);
@@ -72,7 +59,7 @@ export function WalkReadout({ draft, onFinish }: { draft: DraftView; onFinish: (
             isSecondary
             label={translate('recording.pause')}
             icon="pause"
-            disabled={isInDoubleTapWindow}
+
             onPress={() => runCommand(recording.pauseRecording)}
           />
         ) : (

@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
-import { useActiveFeatures, useInitialFit, useMapController } from '@/components/map/mapHooks';
+import { useActiveFeatures, useInitialFit, useMapController, useMapTap } from '@/components/map/mapHooks';
 import { useCommandRunner } from '@/screens/contexts/CommandRunnerContext';
 import { useFeedback } from '@/screens/contexts/FeedbackContext';
 import { useRuntime } from '@/screens/contexts/RuntimeContext';
@@ -22,7 +23,6 @@ import { joinFeatureSets } from '@/src/maps/sources/features';
 import { AppSheet } from '../AppSheet';
 import { DetailsForm, type DetailsText } from './DetailsForm';
 import { DraftSummary } from './DraftSummary';
-import { describeBlockedSave } from '../drawing/DefectNotice';
 import { GroupField } from '../groups/GroupField';
 import { GroupPickerSheet } from '../groups/GroupPickerSheet';
 
@@ -48,6 +48,7 @@ export function SaveMode({ draft, onShorten, onClose }: SaveModeProps): ReactEle
   const { shape, repair } = useMemo(() => resolveDraft(draft), [draft]);
   const appliedRepair = draft.isRepairEnabled ? repair : null;
   const defect = useMemo(() => findShapeDefect(shape), [shape]);
+  useMapTap(() => Keyboard.dismiss());
   useInitialFit([shape.points, ...(repair?.removedLoops ?? [])].flat());
   useActiveFeatures(
     useMemo(
@@ -62,7 +63,7 @@ export function SaveMode({ draft, onShorten, onClose }: SaveModeProps): ReactEle
   );
 
   function saveDraft(text: DetailsText): void {
-    if (defect) return showMessage(describeBlockedSave(defect));
+    if (defect) return showMessage(translate('drawing.notSaved'));
     const { name } = drafts.saveDraft(draft.id, { ...text, groupId: group.id });
     showMessage(translate('saving.saved', { name }));
   }

@@ -1,6 +1,6 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react';
 
-import { useMapTap } from '@/components/map/mapHooks';
+import { useMapController, useMapTap } from '@/components/map/mapHooks';
 import { mergeAreas } from '@/src/domain/editing/mergeAreas';
 import { findMeasurementAt } from '@/src/maps/drawing/hitTests';
 import { NO_FEATURES } from '@/src/maps/sources/features';
@@ -11,6 +11,10 @@ export function MergeTool({ measurement, otherAreas, toolbar }: ToolProps): Reac
   const [chosenAreas, setChosenAreas] = useState([measurement]);
   const sources = useDeferredValue(chosenAreas);
   const result = useMemo(() => (sources.length > 1 ? mergeAreas(sources) : null), [sources]);
+  const { fitPoints } = useMapController();
+  useEffect(() => {
+    if (sources.length > 1) fitPoints(sources.flatMap((source) => source.points));
+  }, [sources, fitPoints]);
   useMapTap((coordinate, zoom) => {
     const area = findMeasurementAt(otherAreas, coordinate, zoom);
     if (area)

@@ -45,6 +45,7 @@ export const detail = {
   unitsTitle: 'Units for this view',
   unitsHint: 'Your preferred units in Settings stay the same.',
   addNotes: 'Add notes',
+  showAllNotes: 'Show all notes',
   ownColor: 'Shown in its own color',
   source: 'Source',
   created: 'Created',

@@ -74,7 +74,7 @@ export const drawing = {
     tooManyPoints: 'Delete some points.',
     tooFewPoints: 'Tap the map to add points.',
   },
-  notSaved: 'Not saved. %{remedy}',
+  notSaved: 'Not saved. Fix the shape first.',
   samePosition: 'You are still at the last point. Move on, then add the next.',
   leaveTitle: 'Keep this draft?',
   leaveBody: 'It is not saved yet. A kept draft waits for you on the map.',
@@ -107,7 +107,7 @@ export const recording = {
   pointLimitHint: 'Finish and save this walk, then start another.',
   storageWarning: 'New points are not being stored',
   storageWarningHint: 'Keep Plotpace running and free up space; they will be stored then. (%{cause})',
-  gapLabel: 'Not walked: %{length}',
+  gapLabel: 'Not walked\n%{length}',
   gaps: {
     one: '1 stretch was not walked: %{length}',
     other: '%{count} stretches were not walked: %{length}',
@@ -167,6 +167,7 @@ export const location = {
     denied: 'Allow it to use GPS. Drawing still works.',
     approximate: 'An approximate position cannot measure land.',
     servicesOff: 'Turn them on to use GPS. Drawing still works.',
+    servicesOffDuringWalk: 'Your walk is safe. Turn them on to continue.',
     revoked: 'Your walk is safe. Allow precise location to continue.',
   },
 };

@@ -63,19 +63,26 @@ export function buildOutlineFeatures(
     createLabelFeature(
       getLabelCoordinate({ type: 'distance', points: [start, end].map(createManualPoint), holes: [] }),
       translate('recording.gapLabel', { length: formatter.formatLength(lengthM) }),
-      'center',
+      'top',
       -1,
     ),
   );
   return { shapes, labels };
 }
 
-/** A walk in progress, with its start marker. */
-export function buildWalkFeatures(shape: Shape, formatter: Formatter): FeatureSet {
+/** A walk in progress, with its start marker. Only the completed lap is filled, once there is one. */
+export function buildWalkFeatures(shape: Shape, formatter: Formatter, lapPointCount = Infinity): FeatureSet {
   const start = shape.points.at(0);
   if (!start) return NO_FEATURES;
+  const isPastLap = shape.points.length > lapPointCount;
   return joinFeatureSets([
-    buildOutlineFeatures(shape, formatter, { isWalk: true }),
+    buildOutlineFeatures(shape, formatter, { isWalk: true, isFilled: !isPastLap }),
+    isPastLap
+      ? {
+          shapes: [createPolygonFeature('fill', [shape.points.slice(0, lapPointCount)], COLORS.draft)],
+          labels: [],
+        }
+      : NO_FEATURES,
     buildPinFeatures(start, COLORS.success, translate('recording.start')),
   ]);
 }

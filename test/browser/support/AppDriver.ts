@@ -8,6 +8,15 @@ import { createWalkFixes } from '@/test/support/walks';
 
 import { MapDriver } from './MapDriver';
 
+function scrollIntoScrollView(element) {
+  for (let parent = element.parentElement; parent; parent = parent.parentElement) {
+    if (getComputedStyle(parent).overflowY !== 'auto') continue;
+    const [box, parentBox] = [element, parent].map((node) => node.getBoundingClientRect());
+    if (box.top < parentBox.top || box.bottom > parentBox.bottom)
+      parent.scrollTop += box.top - parentBox.top - parentBox.height / 3;
+  }
+}
+
 /** Uses the app as a person does, and controls the simulated phone around it. */
 export class AppDriver {
   readonly map: MapDriver;
@@ -124,8 +133,17 @@ export class AppDriver {
     return this.page.getByTestId(`cell-${label}`).filter({ visible: true });
   }
 
+  /** Scrolls only what a finger can; Playwright alone would also scroll a clipped container to reach a control. */
+  async tapControl(control) {
+    await expect(async () => {
+      await control.evaluate(scrollIntoScrollView);
+      await expect(control).toBeInViewport({ ratio: 0.9, timeout: 1_000 });
+    }).toPass({ timeout: 20_000 });
+    await control.tap();
+  }
+
   async tapButtons(...names) {
-    for (const name of names) await this.getButton(name).tap();
+    for (const name of names) await this.tapControl(this.getButton(name));
   }
 
   closeSheet() {
@@ -133,11 +151,12 @@ export class AppDriver {
   }
 
   selectOption(name) {
-    return this.getControl('radio', name).tap();
+    return this.tapControl(this.getControl('radio', name));
   }
 
-  fillField(name, text) {
-    return this.getControl('textbox', name).fill(text);
+  async fillField(name, text) {
+    await this.tapControl(this.getControl('textbox', name));
+    await this.getControl('textbox', name).fill(text);
   }
 
   openTab(name) {
