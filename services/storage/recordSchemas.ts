@@ -21,7 +21,7 @@ function isPoint(value: Partial<Point> | null): boolean {
 const points = z.custom<Point[]>((value) => Array.isArray(value) && value.every(isPoint));
 const timestamp = z.string().check(z.refine((text) => !Number.isNaN(Date.parse(text))));
 const colorHex = z.string().check(z.regex(COLOR_HEX_PATTERN));
-const nullableNumber = z.nullable(z.number());
+const nullableSize = z.nullable(z.number().check(z.nonnegative()));
 const details = { name: z.string(), description: z.string(), groupId: z.string() };
 
 type RecordSchemas = { [Name in keyof LibraryState]: z.ZodMiniType<LibraryState[Name][string]> } & {
@@ -38,9 +38,9 @@ export const RECORD_SCHEMAS: RecordSchemas = {
       colorHex: z.nullable(colorHex),
       points,
       holes: z.array(points),
-      areaM2: nullableNumber,
-      perimeterM: nullableNumber,
-      lengthM: nullableNumber,
+      areaM2: nullableSize,
+      perimeterM: nullableSize,
+      lengthM: nullableSize,
       source: z.enum(['manual', 'gps', 'mixed']),
       createdAt: timestamp,
       updatedAt: timestamp,
@@ -75,7 +75,7 @@ export const RECORD_SCHEMAS: RecordSchemas = {
     id: z.string(),
     type: z.enum(MEASUREMENT_TYPES),
     points,
-    journalCutoffMs: nullableNumber,
+    journalCutoffMs: z.nullable(z.number()),
     isRepairEnabled: z.boolean(),
     updatedAt: timestamp,
   }),

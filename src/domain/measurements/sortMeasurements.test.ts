@@ -1,3 +1,7 @@
+import fc from 'fast-check';
+
+import { PROPERTY_TEST_OPTIONS } from '@/test/support/geodesy';
+
 import { sortMeasurements } from './sortMeasurements';
 
 const MEASUREMENTS = [
@@ -16,4 +20,16 @@ test.each([
   ['the smallest area comes first', 'smallest', ['Field 10', 'Field 2', 'éclair lane', 'Well']],
 ])('%s in the order %s', (_, order, expectedNames) => {
   expect(sortMeasurements(MEASUREMENTS, order).map(({ name }) => name)).toEqual(expectedNames);
+});
+
+test('a sort by size orders any areas as a numeric comparison does', () => {
+  fc.assert(
+    fc.property(fc.array(fc.nat(1e6)), fc.constantFrom(0.01, 1, 1e7), (values, scale) => {
+      const areas = values.map((value) => ({ type: 'area', areaM2: value * scale }));
+      expect(sortMeasurements(areas, 'largest')).toEqual(
+        areas.toSorted((first, second) => second.areaM2 - first.areaM2),
+      );
+    }),
+    PROPERTY_TEST_OPTIONS,
+  );
 });

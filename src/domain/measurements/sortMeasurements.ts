@@ -1,4 +1,4 @@
-import type { MeasurementType } from '@/src/types/geometry';
+import { MEASUREMENT_TYPES } from '@/src/types/geometry';
 import type { Measurement } from '@/src/types/measurement';
 
 export const SORT_ORDERS = [
@@ -11,30 +11,52 @@ export const SORT_ORDERS = [
 ] as const;
 export type SortOrder = (typeof SORT_ORDERS)[number];
 
-type Comparator = (first: Measurement, second: Measurement) => number;
+/** Sizes within one part in ten million sort as equal. */
+const SIZE_STEPS_PER_LOG_UNIT = 1e7;
+const SIZE_STEPS_PER_TYPE = 1e9;
 
-/** Square meters and meters do not compare, so a sort by size keeps the types apart. */
-const TYPE_RANKS: Record<MeasurementType, number> = { area: 0, distance: 1, marker: 2 };
+const { compare: compareNames } = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
 
-const nameCollator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
+/** Returns the indexes of `measurements` in order. Keys are copied first, so no comparison visits a record. */
+type IndexSorter = (measurements: Measurement[], sign: number) => number[];
 
-const compareTypes: Comparator = (first, second) => TYPE_RANKS[first.type] - TYPE_RANKS[second.type];
-const compareNames: Comparator = (first, second) => nameCollator.compare(first.name, second.name);
-const compareDates: Comparator = (first, second) =>
-  Number(first.createdAt > second.createdAt) - Number(first.createdAt < second.createdAt);
+const sortIndexesByName: IndexSorter = (measurements, sign) => {
+  const names = measurements.map(({ name }) => name);
+  return [...names.keys()].sort((first, second) => sign * compareNames(names[first], names[second]));
+};
 
-export const compareSizes: Comparator = (first, second) =>
-  (first.areaM2 ?? first.lengthM ?? 0) - (second.areaM2 ?? second.lengthM ?? 0);
+const sortIndexesByDate: IndexSorter = (measurements, sign) => {
+  const timesMs = measurements.map(({ createdAt }) => sign * Date.parse(createdAt));
+  return [...timesMs.keys()].sort(
+    (first, second) =>
+      timesMs[first] - timesMs[second] || compareNames(measurements[first].name, measurements[second].name),
+  );
+};
 
-const COMPARATORS: Record<SortOrder, Comparator> = {
-  newest: (first, second) => compareDates(second, first) || compareNames(first, second),
-  oldest: (first, second) => compareDates(first, second) || compareNames(first, second),
-  nameAscending: compareNames,
-  nameDescending: (first, second) => compareNames(second, first),
-  largest: (first, second) => compareTypes(first, second) || compareSizes(second, first),
-  smallest: (first, second) => compareTypes(first, second) || compareSizes(first, second),
+/**
+ * Square meters and meters do not compare, so areas come first, then distances, then markers. Type, size and
+ * index are packed into one integer, which sorts with no comparator calls.
+ */
+const sortIndexesBySize: IndexSorter = (measurements, sign) => {
+  const keys = Float64Array.from(measurements, ({ type, areaM2, lengthM }, index) => {
+    const sizeSteps = Math.round(sign * Math.log1p(areaM2 ?? lengthM ?? 0) * SIZE_STEPS_PER_LOG_UNIT);
+    return (
+      ((MEASUREMENT_TYPES.indexOf(type) + 1) * SIZE_STEPS_PER_TYPE + sizeSteps) * measurements.length + index
+    );
+  });
+  return Array.from(keys.sort(), (key) => key % measurements.length);
+};
+
+const ORDERINGS: Record<SortOrder, [sortIndexes: IndexSorter, sign: number]> = {
+  newest: [sortIndexesByDate, -1],
+  oldest: [sortIndexesByDate, 1],
+  nameAscending: [sortIndexesByName, 1],
+  nameDescending: [sortIndexesByName, -1],
+  largest: [sortIndexesBySize, -1],
+  smallest: [sortIndexesBySize, 1],
 };
 
 export function sortMeasurements(measurements: Measurement[], order: SortOrder): Measurement[] {
-  return [...measurements].sort(COMPARATORS[order]);
+  const [sortIndexes, sign] = ORDERINGS[order];
+  return sortIndexes(measurements, sign).map((index) => measurements[index]);
 }

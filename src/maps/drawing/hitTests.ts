@@ -1,6 +1,5 @@
 import { getBounds, isNearBounds } from '@/src/domain/geometry/getBounds';
 import { computePlanarDistance, isInsideRing, projectOntoSegment } from '@/src/domain/geometry/planar';
-import { compareSizes } from '@/src/domain/measurements/sortMeasurements';
 import type { Coordinate, Shape } from '@/src/types/geometry';
 import type { Measurement } from '@/src/types/measurement';
 
@@ -93,7 +92,7 @@ export function findMeasurementAt(
     findNearestEdge(lines, probe, LINE_HIT_RADIUS_PX)?.shape ??
     areas
       .filter(({ points, holes }) => isProbeInside(points) && !holes.some(isProbeInside))
-      .sort(compareSizes)
+      .sort((first, second) => (first.areaM2 ?? 0) - (second.areaM2 ?? 0))
       .at(0) ??
     findNearestEdge(areas, probe, LINE_HIT_RADIUS_PX)?.shape
   );
