@@ -21,12 +21,15 @@ export type MapCanvasProps = {
   isCameraStored?: boolean;
   /** Taps place points, so a double tap must not zoom. */
   isDrawing?: boolean;
+  /** A user who has just finished stands where a repair or a crossing usually is. */
+  isLocationHidden?: boolean;
 };
 
 export const MapCanvas = memo(function MapCanvas({
   measurements,
   isCameraStored = false,
   isDrawing,
+  isLocationHidden = false,
 }: MapCanvasProps): ReactElement {
   const { connectivity, location } = useRuntime();
   const { MapView } = useMapProvider();
@@ -35,7 +38,7 @@ export const MapCanvas = memo(function MapCanvas({
   const [imageryStatus, setImageryStatus] = useState<ImageryStatus>('loading');
   const mapStyle = useAppSelector((state) => state.settings.mapStyle);
   const initialCamera = useInitialCamera(isCameraStored);
-  const sources = useMapSources(measurements, initialCamera);
+  const sources = useMapSources(measurements, initialCamera, isLocationHidden);
   const bottomInset = useMapState('bottomInset');
   useEffect(() => location.retainWatcher(), [location]);
   useFollowLocation();

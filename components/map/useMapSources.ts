@@ -20,7 +20,11 @@ function useCollection(features: Feature[]): FeatureCollection {
 }
 
 /** Each source keeps its reference until its own input changes, so a fix or a drag resends no saved shape. */
-export function useMapSources(measurements: Measurement[], initialCamera: Camera): MapSources {
+export function useMapSources(
+  measurements: Measurement[],
+  initialCamera: Camera,
+  isLocationHidden: boolean,
+): MapSources {
   const formatter = useFormatter();
   const groups = useAppSelector((state) => state.groups);
   const { latestFix, signal, access } = useObservable(useRuntime().location.status);
@@ -33,10 +37,10 @@ export function useMapSources(measurements: Measurement[], initialCamera: Camera
   const savedLabels = useMemo(() => buildSavedLabels(measurements, formatter), [measurements, formatter]);
   const locationFeatures = useMemo(
     () =>
-      latestFix && access === 'granted'
+      latestFix && access === 'granted' && !isLocationHidden
         ? buildLocationFeatures(latestFix, signal !== 'lost')
         : NO_FEATURES.shapes,
-    [latestFix, signal, access],
+    [latestFix, signal, access, isLocationHidden],
   );
   return {
     saved: useCollection(savedShapes),

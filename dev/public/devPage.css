@@ -31,6 +31,11 @@ body,
   display: none;
 }
 
+/* A browser scrolls a sheet's container to reveal a control while the sheet slides in; a phone cannot. */
+[role='dialog'] > div > div {
+  overflow: clip;
+}
+
 @media (min-width: 900px) {
   .dev-page {
     align-items: center;

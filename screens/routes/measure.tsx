@@ -56,7 +56,12 @@ export function MeasureScreen({ route, navigation }: ScreenProps<'Measure'>): Re
           )
         }
       />
-      <MapSurface isCameraStored isDrawing={status !== 'recording'} measurements={measurements}>
+      <MapSurface
+        isCameraStored
+        isLocationHidden={isSaving}
+        isDrawing={status !== 'recording'}
+        measurements={measurements}
+      >
         {status === 'recording' && <RecordingMode draft={draft} onFinish={finishWalk} />}
         {status === 'paused' && <PausedMode draft={draft} snapTargets={measurements} onFinish={finishWalk} />}
         {(status === 'idle' || status === 'finished') && (

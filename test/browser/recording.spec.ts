@@ -132,7 +132,7 @@ test('R12: a stretch without fixes is dashed and named before Save and in Detail
   await expect(app.getText('No GPS signal')).toBeVisible();
   await app.walkOffsets([50, 100], [0, 100], [0, 0]);
   await app.tapButtons('Finish');
-  const gapNotice = app.getText(/^1 stretch was not walked: 7\d\.\d\d m$/);
+  const gapNotice = app.getText(/^7\d\.\d\d m not walked, in 1 stretch$/);
   await expect(gapNotice).toBeVisible();
   await app.map.expectRendered('active-dashed-line');
   await app.saveAs('With a gap');

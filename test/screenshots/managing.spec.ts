@@ -95,14 +95,21 @@ test('Edit Tools with the longest name', async ({ app }) => {
   await app.selectOption('Trim');
   await app.map.tapOffsets([90, 90]);
   await captureScreen(app, 'tool-trim');
-  await app.selectOption('Split');
-  await app.map.tapOffsets([35, 125], [55, -20]);
-  await captureScreen(app, 'tool-split');
   await app.selectOption('Merge');
   await app.map.tapOffsets([90, 90]);
   await captureScreen(app, 'tool-merge');
   await app.map.tapOffsets([-25, 30]);
   await captureScreen(app, 'tool-merge-refused');
+});
+
+test('Split on a sample farm', async ({ app }) => {
+  await app.launchApp({ subscription: 'active' });
+  await app.addRecords(createSampleFarm(Date.now()));
+  await app.openDetail('Long acre');
+  await app.tapButtons('Edit tools');
+  await app.selectOption('Split');
+  await app.map.tapOffsets([-55, 135], [-35, -15]);
+  await captureScreen(app, 'tool-split');
 });
 
 test('storage failures', async ({ app, page }) => {

@@ -109,8 +109,8 @@ export const recording = {
   storageWarningHint: 'Keep Plotpace running and free up space; they will be stored then. (%{cause})',
   gapLabel: 'Not walked\n%{length}',
   gaps: {
-    one: '1 stretch was not walked: %{length}',
-    other: '%{count} stretches were not walked: %{length}',
+    one: '%{length} not walked, in 1 stretch',
+    other: '%{length} not walked, in %{count} stretches',
   },
   gapsHint: 'Dashed lines count as straight. Check for a missed corner.',
   finishedLate: 'Tapped Finish too late?',
