@@ -35,9 +35,9 @@ export type MapController = {
   handleCameraChange: (camera: Camera, isUserGesture: boolean) => void;
   handleTap: (coordinate: Coordinate) => void;
   setTapListener: (listener: ((coordinate: Coordinate) => void) | null) => void;
-  /** This and `centerOn` hold their target through layout changes, until `releaseCamera`. */
+  /** This and `centerCamera` hold their target through layout changes, until `releaseCamera`. */
   fitPoints: (points: Coordinate[], zoomOffset?: number) => void;
-  centerOn: (coordinate: Coordinate, zoom?: number) => void;
+  centerCamera: (coordinate: Coordinate, zoom?: number) => void;
   /** Stops moving the camera automatically, because the user is working on the map. */
   releaseCamera: () => void;
   hasCameraTarget: () => boolean;
@@ -111,7 +111,7 @@ export function createMapController(initialCamera: Camera): MapController {
       updateState({ followMode: 'off' });
       applyTarget((size, insets) => fitCamera(points, size, insets, zoomOffset));
     },
-    centerOn({ lat, lon }, zoom = Math.max(camera.zoom, FIELD_ZOOM)) {
+    centerCamera({ lat, lon }, zoom = Math.max(camera.zoom, FIELD_ZOOM)) {
       applyTarget((size, insets) => offsetCamera({ center: { lat, lon }, zoom }, size, insets));
     },
   };

@@ -7,14 +7,14 @@ import { useMapController, useMapState } from './mapHooks';
 
 /** Centers the camera on the next fix, or on every fix, as the map's `followMode` says. */
 export function useFollowLocation(): void {
-  const { centerOn, updateState } = useMapController();
+  const { centerCamera, updateState } = useMapController();
   const followMode = useMapState('followMode');
   const latestFix = useObservable(useRuntime().location.status, (status) =>
     followMode === 'off' ? null : status.latestFix,
   );
   useEffect(() => {
     if (!latestFix) return;
-    centerOn(latestFix);
+    centerCamera(latestFix);
     if (followMode === 'once') updateState({ followMode: 'off' });
-  }, [latestFix, followMode, centerOn, updateState]);
+  }, [latestFix, followMode, centerCamera, updateState]);
 }

@@ -28,7 +28,7 @@ export function DrawingToolbar({
   const { location, recording } = useRuntime();
   const { runCommand } = useCommandRunner();
   const { showDialog, showMessage } = useFeedback();
-  const { centerOn } = useMapController();
+  const { centerCamera } = useMapController();
   const isGpsBlocked = useIsGpsBlocked();
   const isEmpty = shape.points.length === 0;
 
@@ -48,7 +48,7 @@ export function DrawingToolbar({
     const edit = { type: 'add', point: location.captureGpsPoint() } as const;
     if (applyDrawingEdit(shape, edit) === shape) return showMessage(translate('drawing.samePosition'));
     dispatchAction(edit);
-    centerOn(edit.point);
+    centerCamera(edit.point);
   }
 
   return (

@@ -37,7 +37,7 @@ export function BrowseMode({ measurements, search, fittedId }: BrowseModeProps):
   const navigation = useAppNavigation();
   const formatter = useFormatter();
   const isFocused = useIsFocused();
-  const { centerOn, fitPoints, releaseCamera } = useMapController();
+  const { centerCamera, fitPoints, releaseCamera } = useMapController();
   const draft = useObservable(drafts.view, (view) => (view?.track && isFocused ? view : null));
   const styleName = translate(`map.styles.${useAppSelector((state) => state.settings.mapStyle)}`);
   const [isChoosingStyle, setIsChoosingStyle] = useState(false);
@@ -52,8 +52,8 @@ export function BrowseMode({ measurements, search, fittedId }: BrowseModeProps):
   useEffect(() => {
     if (!place) return;
     releaseCamera();
-    centerOn(place, SEARCH_RESULT_ZOOM);
-  }, [place, centerOn, releaseCamera]);
+    centerCamera(place, SEARCH_RESULT_ZOOM);
+  }, [place, centerCamera, releaseCamera]);
   useActiveFeatures(
     useMemo(
       () =>

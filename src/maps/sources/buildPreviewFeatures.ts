@@ -9,7 +9,7 @@ import { getLabelCoordinate } from './getLabelCoordinate';
 
 const PART_COLORS = [COLORS.preview, COLORS.draft, COLORS.success, COLORS.dangerOnDark];
 
-function createGhostFeature(shape: Shape): FeatureSet['shapes'][number] {
+function createSourceOutlineFeature(shape: Shape): FeatureSet['shapes'][number] {
   const { type, points } = shape;
   if (type === 'marker') return createShapeFeature(shape, COLORS.mutedOnDark);
   return createLineFeature('dashedLine', type === 'area' ? points.concat(points[0]) : points, COLORS.white);
@@ -25,7 +25,7 @@ export function buildPreviewFeatures(
     return { shapes: sources.map((source) => createShapeFeature(source, COLORS.draft)), labels: [] };
   return {
     shapes: [
-      ...(results.length === 1 ? sources.map(createGhostFeature) : []),
+      ...(results.length === 1 ? sources.map(createSourceOutlineFeature) : []),
       ...results.map((result, index) => createShapeFeature(result, PART_COLORS[index % PART_COLORS.length])),
     ],
     labels: results.map((result) =>
