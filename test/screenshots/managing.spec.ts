@@ -98,7 +98,9 @@ test('Edit Tools with the longest name', async ({ app }) => {
   await app.selectOption('Merge');
   await app.map.tapOffsets([90, 90]);
   await captureScreen(app, 'tool-merge');
+  await app.map.showOffset([40, 55], 15.8);
   await app.map.tapOffsets([-25, 30]);
+  await app.getText('Areas do not touch').waitFor();
   await captureScreen(app, 'tool-merge-refused');
 });
 
